@@ -1043,8 +1043,10 @@ components:
     eventId: { name: eventId, in: path, required: true, schema: { type: string, format: uuid } }
     commandId: { name: commandId, in: path, required: true, schema: { type: string, format: uuid } }
     contactId: { name: contactId, in: path, required: true, schema: { type: string, format: uuid } }
-    membershipId: { name: membershipId, in: path, required: true, schema: { type: string, format: uuid } }
-    testAlertId: { name: testAlertId, in: path, required: true, schema: { type: string, format: uuid } }
+    membershipId:
+      { name: membershipId, in: path, required: true, schema: { type: string, format: uuid } }
+    testAlertId:
+      { name: testAlertId, in: path, required: true, schema: { type: string, format: uuid } }
     weekStart: { name: weekStart, in: path, required: true, schema: { type: string, format: date } }
 
   responses:
@@ -1461,7 +1463,8 @@ components:
           type: string
           description: E.164.
         email: { type: string }
-        hazards: { type: array, minItems: 1, maxItems: 4, items: { $ref: '#/components/schemas/Hazard' } }
+        hazards:
+          { type: array, minItems: 1, maxItems: 4, items: { $ref: '#/components/schemas/Hazard' } }
 
     # Devices
 
@@ -1496,7 +1499,25 @@ components:
     ProblemKind:
       type: string
       description: In order of urgency. `awaitingClear` is a hazard marked resolved that the device has not cleared.
-      enum: [smoke, co, leak, freeze, awaitingClear, coElevated, fault, testFailed, testNotConfirmed, endOfLife, offline, powerLost, lowBattery, iaqPoor, replaceSoon, noWorkingAlarm]
+      enum:
+        [
+          smoke,
+          co,
+          leak,
+          freeze,
+          awaitingClear,
+          coElevated,
+          fault,
+          testFailed,
+          testNotConfirmed,
+          endOfLife,
+          offline,
+          powerLost,
+          lowBattery,
+          iaqPoor,
+          replaceSoon,
+          noWorkingAlarm,
+        ]
     Problem:
       type: object
       required: [kind]
@@ -1543,7 +1564,23 @@ components:
         at: { type: string, format: date-time }
     Device:
       type: object
-      required: [id, homeId, serial, model, name, room, state, level, problems, capabilities, connectionLost, canSilence, faults, installedAt]
+      required:
+        [
+          id,
+          homeId,
+          serial,
+          model,
+          name,
+          room,
+          state,
+          level,
+          problems,
+          capabilities,
+          connectionLost,
+          canSilence,
+          faults,
+          installedAt,
+        ]
       properties:
         id: { type: string, format: uuid }
         homeId: { type: string, format: uuid }
@@ -1623,7 +1660,22 @@ components:
 
     EventType:
       type: string
-      enum: [smoke, co, leak, freeze, coElevated, iaqPoor, test, replace, offline, lowBattery, fault, powerLost, camMotion]
+      enum:
+        [
+          smoke,
+          co,
+          leak,
+          freeze,
+          coElevated,
+          iaqPoor,
+          test,
+          replace,
+          offline,
+          lowBattery,
+          fault,
+          powerLost,
+          camMotion,
+        ]
     Severity:
       type: string
       enum: [info, warning, alarm]
@@ -1638,7 +1690,21 @@ components:
       enum: [notAlarming, alreadySilenced, coTooHigh, coLevelUnknown]
     Event:
       type: object
-      required: [id, deviceId, homeId, deviceName, deviceModel, room, type, severity, startedAt, canSilence, connectionLost, revision]
+      required:
+        [
+          id,
+          deviceId,
+          homeId,
+          deviceName,
+          deviceModel,
+          room,
+          type,
+          severity,
+          startedAt,
+          canSilence,
+          connectionLost,
+          revision,
+        ]
       properties:
         id: { type: string, format: uuid }
         deviceId: { type: string, format: uuid }
@@ -1701,7 +1767,19 @@ components:
         nextCursor: { type: string }
     TimelineEntryKind:
       type: string
-      enum: [detected, notified, opened, silenced, silenceRefused, silenceNotConfirmed, silenceEnded, resolved, reopened, ended]
+      enum:
+        [
+          detected,
+          notified,
+          opened,
+          silenced,
+          silenceRefused,
+          silenceNotConfirmed,
+          silenceEnded,
+          resolved,
+          reopened,
+          ended,
+        ]
     NotificationReason:
       type: string
       description: For a contact, `detected` means that no member was known to be at home.
@@ -1860,7 +1938,8 @@ components:
         upper: { type: integer }
     AirScales:
       type: object
-      required: [tvocPpb, co2eqPpm, coPpm, moldRisk, dampHumidityPct, comfortTempC, comfortHumidityPct]
+      required:
+        [tvocPpb, co2eqPpm, coPpm, moldRisk, dampHumidityPct, comfortTempC, comfortHumidityPct]
       properties:
         tvocPpb:
           allOf: [{ $ref: '#/components/schemas/BandLimits' }]
