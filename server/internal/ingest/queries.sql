@@ -1,0 +1,2 @@
+-- name: GetHomeName :one
+SELECT name FROM homes WHERE id = @id;

@@ -1,0 +1,52 @@
+# The *.sql files of internal/<name> generate the package internal/<name>/<name>db.
+version: '2'
+sql:
+  - &package
+    engine: postgresql
+    schema: migrations
+    queries: internal/account
+    gen:
+      go: &options
+        out: internal/account/accountdb
+        sql_package: pgx/v5
+        emit_empty_slices: true
+        emit_pointers_for_null_types: true
+        omit_unused_structs: true
+        omit_sqlc_version: true
+        initialisms: [id, url, sms]
+  - <<: *package
+    queries: internal/home
+    gen: { go: { <<: *options, out: internal/home/homedb } }
+  - <<: *package
+    queries: internal/device
+    gen: { go: { <<: *options, out: internal/device/devicedb } }
+  - <<: *package
+    queries: internal/alarm
+    gen: { go: { <<: *options, out: internal/alarm/alarmdb } }
+  - <<: *package
+    queries: internal/ingest
+    gen: { go: { <<: *options, out: internal/ingest/ingestdb } }
+  - <<: *package
+    queries: internal/notification
+    gen: { go: { <<: *options, out: internal/notification/notificationdb } }
+overrides:
+  go:
+    overrides:
+      - { db_type: uuid, go_type: github.com/google/uuid.UUID }
+      - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+      - { db_type: timestamptz, go_type: time.Time }
+      - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+      - { db_type: date, go_type: time.Time }
+      - { db_type: date, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+      - { db_type: pg_catalog.int4, go_type: { type: int } }
+      - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
+      - { column: memberships.role, go_type: larum.app/server/api.Role }
+      - { column: contacts.hazards, go_type: { import: larum.app/server/api, type: Hazard, slice: true } }
+      - { column: devices.model, go_type: larum.app/server/api.DeviceModel }
+      - { column: events.type, go_type: larum.app/server/api.EventType }
+      - { column: events.test_result, go_type: { import: larum.app/server/api, type: TestResult, pointer: true } }
+      - { column: commands.type, go_type: larum.app/server/api.CommandType }
+      - { column: deliveries.channel, go_type: larum.app/server/api.DeliveryChannel }
+      - { column: deliveries.status, go_type: larum.app/server/api.DeliveryStatus }
+      - { column: push_tokens.platform, go_type: larum.app/server/api.Platform }
+      - { column: timeline_entries.kind, go_type: larum.app/server/api.TimelineEntryKind }
