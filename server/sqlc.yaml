@@ -24,9 +24,6 @@ sql:
     queries: internal/alarm
     gen: { go: { <<: *options, out: internal/alarm/alarmdb } }
   - <<: *package
-    queries: internal/ingest
-    gen: { go: { <<: *options, out: internal/ingest/ingestdb } }
-  - <<: *package
     queries: internal/notification
     gen: { go: { <<: *options, out: internal/notification/notificationdb } }
 overrides:
@@ -50,3 +47,8 @@ overrides:
       - { column: deliveries.status, go_type: larum.app/server/api.DeliveryStatus }
       - { column: push_tokens.platform, go_type: larum.app/server/api.Platform }
       - { column: timeline_entries.kind, go_type: larum.app/server/api.TimelineEntryKind }
+      - { column: devices.last_test_result, go_type: { import: larum.app/server/api, type: TestResult, pointer: true } }
+      - { column: commands.reason, go_type: { import: larum.app/server/api, type: ErrorCode, pointer: true } }
+      - { column: deliveries.urgency, go_type: larum.app/server/api.Urgency }
+      - { column: deliveries.reason, go_type: { import: larum.app/server/api, type: NotificationReason, pointer: true } }
+      - { column: deliveries.push_data, go_type: { import: larum.app/server/api, type: PushData, pointer: true } }
