@@ -15,6 +15,9 @@ sql:
         omit_sqlc_version: true
         initialisms: [id, url, sms]
   - <<: *package
+    queries: internal/access
+    gen: { go: { <<: *options, out: internal/access/accessdb } }
+  - <<: *package
     queries: internal/home
     gen: { go: { <<: *options, out: internal/home/homedb } }
   - <<: *package

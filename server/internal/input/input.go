@@ -48,6 +48,15 @@ func NormalizeName(field, value string) (string, error) {
 	return NormalizeText(field, value, MaxNameLength)
 }
 
+// NormalizeOptional returns nil for a missing or blank value, and the result of normalize otherwise.
+func NormalizeOptional(field string, value *string, normalize func(field, value string) (string, error)) (*string, error) {
+	if value == nil || strings.TrimFunc(*value, isInvisible) == "" {
+		return nil, nil
+	}
+	normalized, err := normalize(field, *value)
+	return &normalized, err
+}
+
 // NormalizeEmail returns the bare address in lower case.
 func NormalizeEmail(field, value string) (string, error) {
 	email := strings.ToLower(strings.TrimFunc(value, isInvisible))

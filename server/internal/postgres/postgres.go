@@ -54,6 +54,13 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*p
 	return pool, nil
 }
 
+// ClonePool returns a separate pool with the settings of pool. It connects on first use.
+func ClonePool(ctx context.Context, pool *pgxpool.Pool, maxConnections int32) (*pgxpool.Pool, error) {
+	config := pool.Config()
+	config.MaxConns = maxConnections
+	return pgxpool.NewWithConfig(ctx, config)
+}
+
 // Migrate applies the pending migrations. An advisory lock serializes instances that start together.
 func Migrate(ctx context.Context, databaseURL string) error {
 	pool, err := OpenPool(ctx, databaseURL, 2)

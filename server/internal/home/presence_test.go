@@ -1,0 +1,63 @@
+package home_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"larum.app/server/api"
+	"larum.app/server/internal/apptest"
+)
+
+func (f fixture) getAtHome(t *testing.T, user *apptest.User) *bool {
+	t.Helper()
+	return apptest.Decode[api.Presence](t, user.Get(t, f.path+"/presence")).AtHome
+}
+
+func TestPresenceIsUnknownBeforeFirstReport(t *testing.T) {
+	f := newFixture(t)
+
+	assert.Nil(t, f.getAtHome(t, f.owner))
+}
+
+func TestPresenceFollowsLatestReport(t *testing.T) {
+	f := newFixture(t)
+
+	for _, expected := range []*bool{new(true), new(false), new(true), nil} {
+		f.owner.Put(t, f.path+"/presence", api.PresenceReport{AtHome: expected}).RequireSuccess(t)
+
+		assert.Equal(t, expected, f.getAtHome(t, f.owner))
+	}
+}
+
+func TestPresenceExpires(t *testing.T) {
+	f := newFixture(t)
+
+	for hasGeofence, lifetime := range map[bool]time.Duration{true: 24 * time.Hour, false: time.Hour} {
+		f.owner.Put(t, f.path+"/presence", api.PresenceReport{AtHome: new(true), HasGeofence: &hasGeofence}).RequireSuccess(t)
+
+		f.server.Clock.Advance(lifetime - time.Second)
+		assert.Equal(t, new(true), f.getAtHome(t, f.owner), "before %s", lifetime)
+		f.server.Clock.Advance(time.Second)
+		assert.Nil(t, f.getAtHome(t, f.owner), "after %s", lifetime)
+	}
+}
+
+func TestMovingHomeMakesPresenceUnknown(t *testing.T) {
+	f := newFixture(t)
+	f.owner.ReportPresence(t, f.home.ID, true)
+
+	f.owner.Patch(t, f.path, api.HomeUpdate{Lat: new(48.85)}).RequireSuccess(t)
+
+	assert.Nil(t, f.getAtHome(t, f.owner))
+}
+
+func TestSavingSameLocationKeepsPresence(t *testing.T) {
+	f := newFixture(t)
+	f.owner.ReportPresence(t, f.home.ID, true)
+
+	f.owner.Patch(t, f.path, api.HomeUpdate{Name: new("Cabin"), Lat: &f.home.Lat, Lon: &f.home.Lon}).RequireSuccess(t)
+
+	assert.Equal(t, new(true), f.getAtHome(t, f.owner))
+}

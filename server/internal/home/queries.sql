@@ -1,2 +1,0 @@
--- name: GetHomeName :one
-SELECT name FROM homes WHERE id = @id;
