@@ -18,6 +18,9 @@ sql:
     queries: internal/access
     gen: { go: { <<: *options, out: internal/access/accessdb } }
   - <<: *package
+    queries: internal/subscription
+    gen: { go: { <<: *options, out: internal/subscription/subscriptiondb } }
+  - <<: *package
     queries: internal/home
     gen: { go: { <<: *options, out: internal/home/homedb } }
   - <<: *package

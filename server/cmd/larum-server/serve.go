@@ -13,6 +13,8 @@ import (
 	"larum.app/server/internal/app"
 	"larum.app/server/internal/config"
 	"larum.app/server/internal/postgres"
+	"larum.app/server/internal/subscription"
+	"larum.app/server/internal/webhook"
 )
 
 func serveAPI(ctx context.Context, environment map[string]string, logOutput io.Writer) error {
@@ -53,6 +55,9 @@ func newDependencies(settings config.Config, logOutput io.Writer) app.Dependenci
 	dependencies := app.Dependencies{
 		Clock:  clockwork.NewRealClock(),
 		Logger: slog.New(slog.NewJSONHandler(logOutput, &slog.HandlerOptions{Level: settings.LogLevel})),
+	}
+	if settings.ReceiptWebhookURL != "" {
+		dependencies.Receipts = subscription.NewWebhookVerifier(webhook.NewClient(settings.ReceiptWebhookURL, settings.WebhookSecret))
 	}
 	return dependencies
 }

@@ -14,6 +14,7 @@ import (
 	"larum.app/server/api"
 	"larum.app/server/internal/account/accountdb"
 	"larum.app/server/internal/apperror"
+	"larum.app/server/internal/change"
 	"larum.app/server/internal/input"
 	"larum.app/server/internal/postgres"
 )
@@ -63,6 +64,56 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (api.User, erro
 		return api.User{}, fmt.Errorf("get user %s: %w", userID, err)
 	}
 	return convertUser(user), nil
+}
+
+// UpdateUser changes the display name.
+func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update api.UserUpdate) (api.User, error) {
+	displayName, err := input.NormalizeName("displayName", update.DisplayName)
+	if err != nil {
+		return api.User{}, err
+	}
+	user, err := accountdb.New(s.pool).SetDisplayName(ctx,
+		accountdb.SetDisplayNameParams{ID: userID, DisplayName: displayName})
+	if err != nil {
+		return api.User{}, fmt.Errorf("set display name of user %s: %w", userID, err)
+	}
+	return convertUser(user), nil
+}
+
+// DeleteUser deletes a user with the homes that the user owns and the invitations to the user.
+func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID, password string) error {
+	user, err := s.verifyPassword(ctx, userID, "password", password)
+	if err != nil {
+		return err
+	}
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		queries := accountdb.New(tx)
+		homeIDs, err := queries.ListHomeIDs(ctx, userID)
+		if err != nil {
+			return fmt.Errorf("list homes of user %s: %w", userID, err)
+		}
+		if err := publishChanges(ctx, tx, homeIDs, change.NewHomeChanged); err != nil {
+			return err
+		}
+		if err := revokeSessions(ctx, tx, userID, uuid.Nil); err != nil {
+			return err
+		}
+		if err := queries.DeleteInvitationsTo(ctx, user.Email); err != nil {
+			return fmt.Errorf("delete invitations to user %s: %w", userID, err)
+		}
+		if err := queries.LockOwnedDevices(ctx, userID); err != nil {
+			return fmt.Errorf("lock devices of user %s: %w", userID, err)
+		}
+		return queries.DeleteUser(ctx, userID)
+	})
+}
+
+func publishChanges(ctx context.Context, tx pgx.Tx, ids []uuid.UUID, newChange func(uuid.UUID) change.Change) error {
+	changes := make([]change.Change, len(ids))
+	for index, id := range ids {
+		changes[index] = newChange(id)
+	}
+	return change.Publish(ctx, tx, changes...)
 }
 
 func convertUser(user accountdb.User) api.User {

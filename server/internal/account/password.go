@@ -1,12 +1,16 @@
 package account
 
 import (
+	"context"
 	"fmt"
 	"unicode/utf8"
 
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"golang.org/x/crypto/bcrypt"
 
 	"larum.app/server/api"
+	"larum.app/server/internal/access"
 	"larum.app/server/internal/account/accountdb"
 	"larum.app/server/internal/apperror"
 )
@@ -16,6 +20,46 @@ const (
 	// maxPasswordBytes is the longest input that bcrypt reads.
 	maxPasswordBytes = 72
 )
+
+// ChangePassword sets a new password and revokes every session except that of caller.
+func (s *Service) ChangePassword(ctx context.Context, caller access.Caller, request api.PasswordChange) error {
+	if _, err := s.verifyPassword(ctx, caller.UserID, "currentPassword", request.CurrentPassword); err != nil {
+		return err
+	}
+	passwordHash, err := s.hashNewPassword("newPassword", request.NewPassword)
+	if err != nil {
+		return err
+	}
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		if err := accountdb.New(tx).DeletePasswordReset(ctx, caller.UserID); err != nil {
+			return fmt.Errorf("delete reset code of user %s: %w", caller.UserID, err)
+		}
+		_, err := replacePassword(ctx, tx, caller.UserID, passwordHash, caller.SessionID)
+		return err
+	})
+}
+
+func replacePassword(
+	ctx context.Context, tx pgx.Tx, userID uuid.UUID, passwordHash []byte, keptSessionID uuid.UUID,
+) (accountdb.User, error) {
+	user, err := accountdb.New(tx).SetPasswordHash(ctx,
+		accountdb.SetPasswordHashParams{ID: userID, PasswordHash: passwordHash})
+	if err != nil {
+		return user, fmt.Errorf("set password of user %s: %w", userID, err)
+	}
+	return user, revokeSessions(ctx, tx, userID, keptSessionID)
+}
+
+func (s *Service) verifyPassword(ctx context.Context, userID uuid.UUID, field, password string) (accountdb.User, error) {
+	user, err := accountdb.New(s.pool).GetUser(ctx, userID)
+	if err != nil {
+		return user, fmt.Errorf("get user %s: %w", userID, err)
+	}
+	if !matchesPassword(user, password) {
+		return user, apperror.NewForField(api.ErrorCodeWrongPassword, field, "does not match the account")
+	}
+	return user, nil
+}
 
 func (s *Service) hashNewPassword(field, password string) ([]byte, error) {
 	if utf8.RuneCountInString(password) < minPasswordLength {

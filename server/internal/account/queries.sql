@@ -15,14 +15,18 @@ UPDATE users SET display_name = @display_name WHERE id = @id RETURNING *;
 -- name: SetPasswordHash :one
 UPDATE users SET password_hash = @password_hash WHERE id = @id RETURNING *;
 
+-- name: LockOwnedDevices :exec
+-- Device messages lock devices by serial and then users. The cascade alone could deadlock with them.
+SELECT FROM devices WHERE home_id IN (SELECT homes.id FROM homes WHERE owner_id = @owner_id) ORDER BY serial FOR UPDATE;
+
 -- name: DeleteUser :exec
 DELETE FROM users WHERE id = @id;
 
 -- name: DeleteInvitationsTo :exec
 DELETE FROM memberships WHERE invited_email = @email AND user_id IS NULL;
 
--- name: ListMemberships :many
-SELECT home_id, role FROM memberships WHERE user_id = @user_id::uuid;
+-- name: ListHomeIDs :many
+SELECT home_id FROM memberships WHERE user_id = @user_id::uuid;
 
 -- name: CreateSession :one
 -- Matching the hash under a lock keeps a sign-in from outliving a concurrent password change.

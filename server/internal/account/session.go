@@ -15,6 +15,7 @@ import (
 	"larum.app/server/internal/access"
 	"larum.app/server/internal/account/accountdb"
 	"larum.app/server/internal/apperror"
+	"larum.app/server/internal/change"
 	"larum.app/server/internal/input"
 	"larum.app/server/internal/postgres"
 )
@@ -78,6 +79,26 @@ func (s *Service) RenewSession(ctx context.Context, caller access.Caller) (api.S
 		return api.Session{}, err
 	}
 	return s.issueToken(user, caller.SessionID)
+}
+
+// SignOut revokes the session of caller, which deletes its push token and its presence reports.
+func (s *Service) SignOut(ctx context.Context, caller access.Caller) error {
+	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+		if err := accountdb.New(tx).DeleteSession(ctx, caller.SessionID); err != nil {
+			return fmt.Errorf("delete session %s: %w", caller.SessionID, err)
+		}
+		return change.Publish(ctx, tx, change.NewSessionRevoked(caller.SessionID))
+	})
+}
+
+// revokeSessions revokes every session of a user except keptSessionID, which can be uuid.Nil.
+func revokeSessions(ctx context.Context, tx pgx.Tx, userID, keptSessionID uuid.UUID) error {
+	sessionIDs, err := accountdb.New(tx).DeleteOtherSessions(ctx,
+		accountdb.DeleteOtherSessionsParams{UserID: userID, KeptSessionID: keptSessionID})
+	if err != nil {
+		return fmt.Errorf("delete sessions of user %s: %w", userID, err)
+	}
+	return publishChanges(ctx, tx, sessionIDs, change.NewSessionRevoked)
 }
 
 func (s *Service) createSession(ctx context.Context, db postgres.DB, user accountdb.User) (api.Session, error) {

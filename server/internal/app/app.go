@@ -18,7 +18,9 @@ import (
 	"larum.app/server/internal/home"
 	"larum.app/server/internal/httpapi"
 	"larum.app/server/internal/jobs"
+	"larum.app/server/internal/notification"
 	"larum.app/server/internal/postgres"
+	"larum.app/server/internal/subscription"
 )
 
 const (
@@ -29,8 +31,11 @@ const (
 
 // Dependencies holds the outside services. A nil gateway or verifier is not configured.
 type Dependencies struct {
-	Clock  clockwork.Clock
-	Logger *slog.Logger
+	Clock    clockwork.Clock
+	Logger   *slog.Logger
+	Push     notification.PushGateway
+	Sms      notification.SmsGateway
+	Receipts subscription.ReceiptVerifier
 }
 
 // App is one instance of the server.
@@ -88,16 +93,21 @@ func (a *App) Close() {
 func (a *App) wireServices() error {
 	env := a.environment
 	accounts := account.NewService(env.pool, env.Clock, env.config.JWTSecret, env.config.BcryptCost)
+	subscriptions := subscription.NewService(env.pool, env.Receipts, env.Clock, env.Logger)
 
 	var err error
 	if a.alarmPath, err = newAlarmPath(env, accounts); err != nil {
 		return err
 	}
-	a.Jobs = jobs.NewRunner(a.jobLockPool, env.Logger, env.metrics, a.alarmPath.jobs)
+	a.Jobs = jobs.NewRunner(a.jobLockPool, env.Logger, env.metrics, append([]jobs.Job{
+		{Name: "receipts", Schedule: "30 2 * * *", Run: subscriptions.VerifyRenewals},
+		{Name: "late-renewals", Schedule: "45 * * * *", Run: subscriptions.VerifyLateRenewals},
+	}, a.alarmPath.jobs...))
 	a.Handler, err = httpapi.NewHandler(env.config, httpapi.Services{
 		AlarmPath:      a.alarmPath.services,
 		Accounts:       accounts,
-		Homes:          home.NewService(env.pool, env.Clock, true),
+		Homes:          home.NewService(env.pool, env.Clock, env.Sms != nil),
+		Subscriptions:  subscriptions,
 		CheckReadiness: a.checkReadiness,
 	}, env.Logger, env.metrics)
 	return err

@@ -42,8 +42,11 @@ type Server struct {
 	Config config.Config
 	Clock  *clockwork.FakeClock
 	// Pool is for the queries of the test.
-	Pool *pgxpool.Pool
-	Mail *fake.MailCatcher
+	Pool  *pgxpool.Pool
+	Mail  *fake.MailCatcher
+	Push  *fake.PushGateway
+	Sms   *fake.SmsGateway
+	Store *Store
 	// Stop shuts the instance down as SIGTERM does. It also runs when the test ends.
 	Stop func()
 }
@@ -63,7 +66,10 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 	require.NoError(tb, err)
 	settings.BcryptCost = bcrypt.MinCost
 
-	shared := Server{Config: settings, Clock: clock, Pool: pool, Mail: mailCatcher}
+	shared := Server{
+		Config: settings, Clock: clock, Pool: pool,
+		Mail: mailCatcher, Push: &fake.PushGateway{Clock: clock}, Sms: &fake.SmsGateway{Clock: clock}, Store: &Store{},
+	}
 	return shared.StartInstance(tb, options...)
 }
 
@@ -86,8 +92,11 @@ func (s *Server) StartInstance(tb testing.TB, options ...Option) *Server {
 	tb.Helper()
 	instance := *s
 	dependencies := app.Dependencies{
-		Clock:  s.Clock,
-		Logger: slog.New(slog.NewTextHandler(tb.Output(), nil)),
+		Clock:    s.Clock,
+		Logger:   slog.New(slog.NewTextHandler(tb.Output(), nil)),
+		Push:     s.Push,
+		Sms:      s.Sms,
+		Receipts: s.Store,
 	}
 	for _, option := range options {
 		option(&instance.Config, &dependencies)

@@ -105,10 +105,11 @@ func (s *Service) UpdateHome(ctx context.Context, userID, homeID uuid.UUID, upda
 // DeleteHome deletes a home with everything that belongs to it.
 func (s *Service) DeleteHome(ctx context.Context, userID, homeID uuid.UUID) error {
 	return s.modifyAsOwner(ctx, userID, homeID, func(tx pgx.Tx) error {
-		if err := homedb.New(tx).DeleteHome(ctx, homeID); err != nil {
-			return fmt.Errorf("delete home %s: %w", homeID, err)
+		queries := homedb.New(tx)
+		if err := queries.LockDevices(ctx, homeID); err != nil {
+			return fmt.Errorf("lock devices of home %s: %w", homeID, err)
 		}
-		return nil
+		return queries.DeleteHome(ctx, homeID)
 	})
 }
 

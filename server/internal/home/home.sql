@@ -36,6 +36,10 @@ SET name = @name, lat = @lat, lon = @lon, timezone = @timezone, address = @addre
 WHERE id = @id
 RETURNING *;
 
+-- name: LockDevices :exec
+-- A batch of readings locks devices by serial. The cascade alone could deadlock with it.
+SELECT FROM devices WHERE home_id = @home_id ORDER BY serial FOR UPDATE;
+
 -- name: DeleteHome :exec
 DELETE FROM homes WHERE id = @id;
 

@@ -11,6 +11,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"larum.app/server/internal/access"
+	"larum.app/server/internal/change"
 	"larum.app/server/internal/home/homedb"
 )
 
@@ -36,6 +37,9 @@ func (s *Service) modifyAsOwner(ctx context.Context, userID, homeID uuid.UUID, m
 		if err := access.RequireOwner(ctx, tx, userID, homeID); err != nil {
 			return err
 		}
-		return modify(tx)
+		if err := modify(tx); err != nil {
+			return err
+		}
+		return change.Publish(ctx, tx, change.NewHomeChanged(homeID))
 	})
 }

@@ -18,15 +18,17 @@ import (
 	"larum.app/server/internal/config"
 	"larum.app/server/internal/home"
 	"larum.app/server/internal/httpapi/routes"
+	"larum.app/server/internal/subscription"
 )
 
 const corsMaxAgeSeconds = 600
 
 // Services holds the domain services that the handlers call.
 type Services struct {
-	AlarmPath AlarmPathServices
-	Accounts  *account.Service
-	Homes     *home.Service
+	AlarmPath     AlarmPathServices
+	Accounts      *account.Service
+	Homes         *home.Service
+	Subscriptions *subscription.Service
 	// CheckReadiness returns an error while the instance cannot deliver alarms.
 	CheckReadiness func(ctx context.Context) error
 }
@@ -37,6 +39,9 @@ type handlers struct {
 	healthHandlers
 	accountHandlers
 	homeHandlers
+	memberHandlers
+	contactHandlers
+	subscriptionHandlers
 	unimplementedHandlers
 }
 
@@ -79,10 +84,13 @@ func NewHandler(
 
 func newHandlers(services Services) handlers {
 	return handlers{
-		alarmPathHandlers: newAlarmPathHandlers(services.AlarmPath),
-		healthHandlers:    healthHandlers{checkReadiness: services.CheckReadiness},
-		accountHandlers:   accountHandlers{accounts: services.Accounts},
-		homeHandlers:      homeHandlers{homes: services.Homes},
+		alarmPathHandlers:    newAlarmPathHandlers(services.AlarmPath),
+		healthHandlers:       healthHandlers{checkReadiness: services.CheckReadiness},
+		accountHandlers:      accountHandlers{accounts: services.Accounts},
+		homeHandlers:         homeHandlers{homes: services.Homes},
+		memberHandlers:       memberHandlers{homes: services.Homes},
+		contactHandlers:      contactHandlers{homes: services.Homes},
+		subscriptionHandlers: subscriptionHandlers{subscriptions: services.Subscriptions},
 	}
 }
 

@@ -6,8 +6,13 @@ import (
 	"crypto/sha256"
 	"strings"
 
+	"larum.app/server/api"
+	"larum.app/server/internal/apperror"
 	"larum.app/server/internal/input"
 )
+
+// ErrInvalid refuses a code without telling why.
+var ErrInvalid = apperror.NewForField(api.ErrorCodeInvalidCode, "code", "is unknown, used or expired")
 
 // The base32 alphabet has no 0, 1 or 8, so each can only be a misread letter.
 var homoglyphReplacer = strings.NewReplacer("0", "O", "1", "I", "8", "B")

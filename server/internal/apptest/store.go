@@ -1,0 +1,48 @@
+package apptest
+
+import (
+	"context"
+	"errors"
+	"sync"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+
+	"larum.app/server/api"
+	"larum.app/server/internal/subscription"
+)
+
+// SubscriptionPeriod is how long a subscription from Subscribe lasts.
+const SubscriptionPeriod = 30 * 24 * time.Hour
+
+// Store is a receipt verifier that knows only the receipts that the test sets.
+type Store struct {
+	IsUnreachable atomic.Bool
+	statuses      sync.Map
+}
+
+// SetStatus sets the answer for receipt.
+func (s *Store) SetStatus(receipt string, status subscription.ReceiptStatus) {
+	s.statuses.Store(receipt, status)
+}
+
+// VerifyReceipt implements subscription.ReceiptVerifier.
+func (s *Store) VerifyReceipt(_ context.Context, _ uuid.UUID, receipt string) (subscription.ReceiptStatus, error) {
+	if s.IsUnreachable.Load() {
+		return subscription.ReceiptStatus{}, errors.New("store is unreachable")
+	}
+	stored, _ := s.statuses.Load(receipt)
+	status, _ := stored.(subscription.ReceiptStatus)
+	return status, nil
+}
+
+// Subscribe gives user a subscription, and returns its receipt.
+func (s *Server) Subscribe(tb testing.TB, user *User) string {
+	tb.Helper()
+	receipt := uuid.NewString()
+	s.Store.SetStatus(receipt, subscription.ReceiptStatus{Active: true, ExpiresAt: s.Clock.Now().Add(SubscriptionPeriod)})
+	user.Put(tb, "/v1/me/subscription", api.ReceiptRequest{Receipt: receipt}).RequireSuccess(tb)
+	return receipt
+}
