@@ -20,7 +20,7 @@ import (
 	"larum.app/server/internal/subscription/subscriptiondb"
 )
 
-const shopDiscountPct = 15
+const shopDiscountPct = 10
 
 var errStoreUnavailable = apperror.New(api.ErrorCodeStoreUnavailable, "the receipt could not be verified")
 
