@@ -21,6 +21,18 @@ sql:
     queries: internal/subscription
     gen: { go: { <<: *options, out: internal/subscription/subscriptiondb } }
   - <<: *package
+    queries: internal/airquality
+    gen: { go: { <<: *options, out: internal/airquality/airqualitydb } }
+  - <<: *package
+    queries: internal/report
+    gen: { go: { <<: *options, out: internal/report/reportdb } }
+  - <<: *package
+    queries: internal/export
+    gen: { go: { <<: *options, out: internal/export/exportdb } }
+  - <<: *package
+    queries: internal/clip
+    gen: { go: { <<: *options, out: internal/clip/clipdb } }
+  - <<: *package
     queries: internal/home
     gen: { go: { <<: *options, out: internal/home/homedb } }
   - <<: *package
@@ -44,6 +56,10 @@ overrides:
       - { db_type: pg_catalog.int4, go_type: { type: int } }
       - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
       - { column: memberships.role, go_type: larum.app/server/api.Role }
+      - { column: weekly_reports.band, go_type: larum.app/server/api.AirBand }
+      - { column: weekly_reports.metrics, go_type: larum.app/server/api.ReportMetrics }
+      - { column: weekly_reports.days, go_type: { import: larum.app/server/api, type: ReportDay, slice: true } }
+      - { column: weekly_reports.observations, go_type: { import: larum.app/server/api, type: Observation, slice: true } }
       - { column: contacts.hazards, go_type: { import: larum.app/server/api, type: Hazard, slice: true } }
       - { column: devices.model, go_type: larum.app/server/api.DeviceModel }
       - { column: events.type, go_type: larum.app/server/api.EventType }

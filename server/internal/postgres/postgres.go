@@ -100,3 +100,19 @@ func Transact[T any](ctx context.Context, pool *pgxpool.Pool, operation func(tx 
 	})
 	return result, err
 }
+
+// VisitPages runs keyset pagination until a page is empty, and holds no connection between pages.
+// listPage gets the last row of the previous page, or the zero value for the first page.
+func VisitPages[Row any](listPage func(lastRow Row) ([]Row, error), visitPage func(rows []Row) error) error {
+	var lastRow Row
+	for {
+		rows, err := listPage(lastRow)
+		if err != nil || len(rows) == 0 {
+			return err
+		}
+		if err := visitPage(rows); err != nil {
+			return err
+		}
+		lastRow = rows[len(rows)-1]
+	}
+}
