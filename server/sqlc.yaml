@@ -74,3 +74,4 @@ overrides:
       - { column: deliveries.urgency, go_type: larum.app/server/api.Urgency }
       - { column: deliveries.reason, go_type: { import: larum.app/server/api, type: NotificationReason, pointer: true } }
       - { column: deliveries.push_data, go_type: { import: larum.app/server/api, type: PushData, pointer: true } }
+      - { column: devices.*_streak, go_type: { import: larum.app/server/internal/episode, type: Streak, pointer: true } }

@@ -148,6 +148,13 @@ CREATE INDEX events_by_silencer ON events (silenced_by) WHERE silenced_by IS NOT
 CREATE INDEX events_by_resolver ON events (resolved_by) WHERE resolved_by IS NOT NULL;
 CREATE INDEX events_by_commander ON events (commanded_by) WHERE commanded_by IS NOT NULL;
 
+-- What an Event shows of its device.
+CREATE VIEW event_sources AS
+SELECT id AS device_id, serial, name, room, model, EXISTS (
+    SELECT FROM events WHERE events.device_id = devices.id AND type = 'offline' AND closed_at IS NULL
+) AS is_offline
+FROM devices;
+
 -- The `detected` entry of a timeline comes from its Event, and `notified` entries from deliveries.
 CREATE TABLE timeline_entries (
     id               bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -177,5 +184,6 @@ CREATE TABLE commands (
 CREATE INDEX commands_by_event ON commands (event_id);
 
 -- +goose Down
+DROP VIEW event_sources;
 DROP TABLE commands, timeline_entries, events, hourly_rollups, readings, device_lifetimes, devices;
 DROP FUNCTION delete_device_readings;

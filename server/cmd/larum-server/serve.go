@@ -12,6 +12,7 @@ import (
 
 	"larum.app/server/internal/app"
 	"larum.app/server/internal/config"
+	"larum.app/server/internal/notification"
 	"larum.app/server/internal/postgres"
 	"larum.app/server/internal/subscription"
 	"larum.app/server/internal/webhook"
@@ -55,6 +56,12 @@ func newDependencies(settings config.Config, logOutput io.Writer) app.Dependenci
 	dependencies := app.Dependencies{
 		Clock:  clockwork.NewRealClock(),
 		Logger: slog.New(slog.NewJSONHandler(logOutput, &slog.HandlerOptions{Level: settings.LogLevel})),
+	}
+	if settings.PushWebhookURL != "" {
+		dependencies.Push = notification.NewPushWebhook(webhook.NewClient(settings.PushWebhookURL, settings.WebhookSecret))
+	}
+	if settings.SMSWebhookURL != "" {
+		dependencies.Sms = notification.NewSmsWebhook(webhook.NewClient(settings.SMSWebhookURL, settings.WebhookSecret))
 	}
 	if settings.ReceiptWebhookURL != "" {
 		dependencies.Receipts = subscription.NewWebhookVerifier(webhook.NewClient(settings.ReceiptWebhookURL, settings.WebhookSecret))

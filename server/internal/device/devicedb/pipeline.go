@@ -1,0 +1,19 @@
+package devicedb
+
+import (
+	"time"
+
+	"github.com/jackc/pgx/v5"
+)
+
+// sqlc cannot put different queries into one batch, so these functions queue its generated SQL.
+
+// QueueLockDevices adds LockDevices to batch.
+func QueueLockDevices(batch *pgx.Batch, serials []string) *pgx.QueuedQuery {
+	return batch.Queue(lockDevices, serials)
+}
+
+// QueueListRecentEvents adds ListRecentEvents to batch.
+func QueueListRecentEvents(batch *pgx.Batch, serials []string, closedSince time.Time) *pgx.QueuedQuery {
+	return batch.Queue(listRecentEvents, serials, closedSince)
+}

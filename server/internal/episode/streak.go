@@ -1,0 +1,42 @@
+// Package episode detects a measure that stays on one side of a threshold.
+package episode
+
+import "time"
+
+const (
+	// minDuration is how long a measure must stay high to start an episode, or low to end it.
+	minDuration = 10 * time.Minute
+	// maxGap is the longest interval between two samples of one streak.
+	maxGap = 10 * time.Minute
+)
+
+// Sample is one value of a measure.
+type Sample struct {
+	At     time.Time
+	Value  int
+	IsHigh bool
+}
+
+// Streak is an unbroken run of samples that are all high or all low.
+type Streak struct {
+	IsHigh    bool      `json:"isHigh"`
+	StartedAt time.Time `json:"startedAt"`
+	LastAt    time.Time `json:"lastAt"`
+	PeakValue int       `json:"peakValue"`
+}
+
+// ExtendStreak returns the streak that ends with sample, which must be newer than previous.
+// previous may be nil.
+func ExtendStreak(previous *Streak, sample Sample) Streak {
+	streak := Streak{IsHigh: sample.IsHigh, StartedAt: sample.At, LastAt: sample.At, PeakValue: sample.Value}
+	if previous != nil && previous.IsHigh == sample.IsHigh && sample.At.Sub(previous.LastAt) <= maxGap {
+		streak.StartedAt = previous.StartedAt
+		streak.PeakValue = max(previous.PeakValue, sample.Value)
+	}
+	return streak
+}
+
+// IsSustained reports whether the streak is long enough to start or end an episode.
+func (s Streak) IsSustained() bool {
+	return s.LastAt.Sub(s.StartedAt) >= minDuration
+}
