@@ -19,7 +19,6 @@ import (
 	"larum.app/server/internal/app"
 	"larum.app/server/internal/apptest/fake"
 	"larum.app/server/internal/config"
-	"larum.app/server/internal/postgres"
 	"larum.app/server/internal/postgres/postgrestest"
 )
 
@@ -55,10 +54,6 @@ type Server struct {
 func StartServer(tb testing.TB, options ...Option) *Server {
 	tb.Helper()
 	databaseURL := postgrestest.CreateDatabase(tb)
-	pool, err := postgres.OpenPool(tb.Context(), databaseURL, 2)
-	require.NoError(tb, err)
-	tb.Cleanup(pool.Close)
-
 	clock := clockwork.NewFakeClockAt(StartTime)
 	mailCatcher, err := fake.StartMailCatcher(tb.Context(), clock)
 	require.NoError(tb, err)
@@ -67,7 +62,7 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 	settings.BcryptCost = bcrypt.MinCost
 
 	shared := Server{
-		Config: settings, Clock: clock, Pool: pool,
+		Config: settings, Clock: clock, Pool: postgrestest.OpenPool(tb, databaseURL),
 		Mail: mailCatcher, Push: &fake.PushGateway{Clock: clock}, Sms: &fake.SmsGateway{Clock: clock}, Store: &Store{},
 	}
 	return shared.StartInstance(tb, options...)

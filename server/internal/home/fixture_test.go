@@ -1,6 +1,8 @@
 package home_test
 
 import (
+	"net/http"
+	"sync"
 	"testing"
 
 	"larum.app/server/api"
@@ -21,4 +23,27 @@ func newFixture(t *testing.T, options ...apptest.Option) fixture {
 	owner := server.SignUp(t)
 	home := owner.CreateHome(t)
 	return fixture{server: server, owner: owner, home: home, path: apptest.BuildHomePath(home.ID, "")}
+}
+
+// countConcurrentSuccesses sends requestCount requests at once. Each must succeed or get expectedRefusal.
+func countConcurrentSuccesses(
+	t *testing.T, requestCount int, expectedRefusal api.ErrorCode, sendRequest func(index int) apptest.Response,
+) int {
+	t.Helper()
+	responses := make([]apptest.Response, requestCount)
+	var group sync.WaitGroup
+	for index := range responses {
+		group.Go(func() { responses[index] = sendRequest(index) })
+	}
+	group.Wait()
+
+	successCount := 0
+	for _, response := range responses {
+		if response.StatusCode < http.StatusBadRequest {
+			successCount++
+		} else {
+			response.RequireRefusal(t, expectedRefusal)
+		}
+	}
+	return successCount
 }

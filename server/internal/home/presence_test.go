@@ -61,3 +61,21 @@ func TestSavingSameLocationKeepsPresence(t *testing.T) {
 
 	assert.Equal(t, new(true), f.getAtHome(t, f.owner))
 }
+
+func TestSignOutMakesPresenceUnknown(t *testing.T) {
+	f := newFixture(t)
+	f.owner.ReportPresence(t, f.home.ID, true)
+
+	f.owner.Post(t, "/v1/auth/sign-out", nil).RequireSuccess(t)
+
+	assert.Nil(t, f.getAtHome(t, f.owner.SignIn(t)))
+}
+
+func TestPresenceIsPerMember(t *testing.T) {
+	f := newFixture(t)
+	member := f.server.AddMember(t, f.owner, f.home.ID)
+
+	f.owner.ReportPresence(t, f.home.ID, true)
+
+	assert.Nil(t, f.getAtHome(t, member))
+}

@@ -41,6 +41,15 @@ func CreateEmptyDatabase(tb testing.TB) string {
 	return cloneDatabase(tb, "template0")
 }
 
+// OpenPool returns a small pool, which is closed when the test ends.
+func OpenPool(tb testing.TB, databaseURL string) *pgxpool.Pool {
+	tb.Helper()
+	pool, err := postgres.OpenPool(tb.Context(), databaseURL, 2)
+	require.NoError(tb, err)
+	tb.Cleanup(pool.Close)
+	return pool
+}
+
 func cloneDatabase(tb testing.TB, templateName string) string {
 	tb.Helper()
 	name := generateDatabaseName()
