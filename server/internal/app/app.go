@@ -14,12 +14,16 @@ import (
 	"github.com/prometheus/client_golang/prometheus/collectors"
 
 	"larum.app/server/internal/account"
+	"larum.app/server/internal/airquality"
+	"larum.app/server/internal/clip"
 	"larum.app/server/internal/config"
+	"larum.app/server/internal/export"
 	"larum.app/server/internal/home"
 	"larum.app/server/internal/httpapi"
 	"larum.app/server/internal/jobs"
 	"larum.app/server/internal/notification"
 	"larum.app/server/internal/postgres"
+	"larum.app/server/internal/report"
 	"larum.app/server/internal/subscription"
 )
 
@@ -94,12 +98,18 @@ func (a *App) wireServices() error {
 	env := a.environment
 	accounts := account.NewService(env.pool, env.Clock, env.config.JWTSecret, env.config.BcryptCost)
 	subscriptions := subscription.NewService(env.pool, env.Receipts, env.Clock, env.Logger)
+	air := airquality.NewService(env.pool, env.Clock)
+	reports := report.NewService(env.pool, env.Clock, air, subscriptions)
+	clips := clip.NewService(env.pool, env.Clock, env.config.S3)
 
 	var err error
 	if a.alarmPath, err = newAlarmPath(env, accounts); err != nil {
 		return err
 	}
 	a.Jobs = jobs.NewRunner(a.jobLockPool, env.Logger, env.metrics, append([]jobs.Job{
+		{Name: "weekly-reports", Schedule: "5 * * * *", Run: reports.GenerateDueReports},
+		{Name: "retention", Schedule: "30 3 * * *", Run: air.DeleteExpiredHistory},
+		{Name: "clip-deletion", Schedule: "@every 30s", Run: clips.DeleteOrphanedFiles},
 		{Name: "receipts", Schedule: "30 2 * * *", Run: subscriptions.VerifyRenewals},
 		{Name: "late-renewals", Schedule: "45 * * * *", Run: subscriptions.VerifyLateRenewals},
 	}, a.alarmPath.jobs...))
@@ -108,6 +118,10 @@ func (a *App) wireServices() error {
 		Accounts:       accounts,
 		Homes:          home.NewService(env.pool, env.Clock, env.Sms != nil),
 		Subscriptions:  subscriptions,
+		Air:            air,
+		Reports:        reports,
+		Exports:        export.NewService(env.pool),
+		Clips:          clips,
 		CheckReadiness: a.checkReadiness,
 	}, env.Logger, env.metrics)
 	return err

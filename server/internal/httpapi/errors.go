@@ -10,6 +10,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/go-chi/chi/v5/middleware"
 
 	"larum.app/server/api"
 	"larum.app/server/internal/apperror"
@@ -31,6 +32,10 @@ func (e errorResponder) writeError(w http.ResponseWriter, r *http.Request, err e
 		}
 	} else if r.Context().Err() == nil {
 		e.logger.ErrorContext(r.Context(), "request failed", "method", r.Method, "route", r.Pattern, "error", err)
+	}
+	if recorder, ok := w.(middleware.WrapResponseWriter); ok && recorder.Status() != 0 {
+		// The response has begun. Aborting it keeps a client from taking a truncated export as complete.
+		panic(http.ErrAbortHandler)
 	}
 	w.Header().Set("Content-Type", "application/json")
 	w.WriteHeader(getStatusCode(body.Code))

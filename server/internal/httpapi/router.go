@@ -14,10 +14,14 @@ import (
 
 	"larum.app/server/api"
 	"larum.app/server/internal/account"
+	"larum.app/server/internal/airquality"
 	"larum.app/server/internal/apperror"
+	"larum.app/server/internal/clip"
 	"larum.app/server/internal/config"
+	"larum.app/server/internal/export"
 	"larum.app/server/internal/home"
 	"larum.app/server/internal/httpapi/routes"
+	"larum.app/server/internal/report"
 	"larum.app/server/internal/subscription"
 )
 
@@ -29,6 +33,10 @@ type Services struct {
 	Accounts      *account.Service
 	Homes         *home.Service
 	Subscriptions *subscription.Service
+	Air           *airquality.Service
+	Reports       *report.Service
+	Exports       *export.Service
+	Clips         *clip.Service
 	// CheckReadiness returns an error while the instance cannot deliver alarms.
 	CheckReadiness func(ctx context.Context) error
 }
@@ -42,7 +50,10 @@ type handlers struct {
 	memberHandlers
 	contactHandlers
 	subscriptionHandlers
-	unimplementedHandlers
+	airHandlers
+	reportHandlers
+	exportHandlers
+	clipHandlers
 }
 
 // NewHandler returns the handler of the API and of the socket.
@@ -83,6 +94,7 @@ func NewHandler(
 }
 
 func newHandlers(services Services) handlers {
+	devices := services.AlarmPath.Devices
 	return handlers{
 		alarmPathHandlers:    newAlarmPathHandlers(services.AlarmPath),
 		healthHandlers:       healthHandlers{checkReadiness: services.CheckReadiness},
@@ -91,6 +103,10 @@ func newHandlers(services Services) handlers {
 		memberHandlers:       memberHandlers{homes: services.Homes},
 		contactHandlers:      contactHandlers{homes: services.Homes},
 		subscriptionHandlers: subscriptionHandlers{subscriptions: services.Subscriptions},
+		reportHandlers:       reportHandlers{reports: services.Reports},
+		exportHandlers:       exportHandlers{exports: services.Exports, devices: devices},
+		clipHandlers:         clipHandlers{clips: services.Clips},
+		airHandlers:          airHandlers{air: services.Air, devices: devices, subscriptions: services.Subscriptions},
 	}
 }
 
