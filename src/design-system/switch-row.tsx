@@ -1,0 +1,28 @@
+import { Switch } from 'react-native';
+
+import { ListRow, type RowContentProps } from './list';
+import { colors, tones } from './tokens';
+
+interface SwitchRowProps extends Omit<RowContentProps, 'trailing' | 'value'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
+  return (
+    <ListRow
+      {...content}
+      trailing={
+        <Switch
+          aria-label={content.title}
+          value={isOn}
+          onValueChange={onChange}
+          disabled={content.disabled}
+          trackColor={{ false: colors.controlBorder, true: tones.good.accent }}
+          thumbColor={colors.text}
+          ios_backgroundColor={colors.controlBorder}
+        />
+      }
+    />
+  );
+}
