@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { create } from 'axios';
+import { useEffect } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { QrScannerProps } from '@/application/services/camera';
+import { DeviceIllustration } from '@/components/illustrations/device-illustration';
+import { colors, spacing } from '@/design-system';
+import { deviceModelValues, type DeviceIdentity } from '@/models';
+
+interface UnpairedDevices {
+  items: (DeviceIdentity & { qrText: string })[];
+}
+
+/** A viewfinder that shows the simulator's unpaired devices. Tapping one scans its QR code. */
+export function createSimulatorScanner(simulatorUrl: string) {
+  const client = create({ baseURL: simulatorUrl });
+
+  return function SimulatorScanner({ isTorchOn, onScan }: QrScannerProps) {
+    const { data: devices = [] } = useQuery({
+      queryKey: ['simulatorUnpairedDevices'],
+      queryFn: async () => (await client.get<UnpairedDevices>('/api/unpaired')).data.items,
+      gcTime: 0,
+    });
+    const firstOfEachModel = deviceModelValues.flatMap(
+      (model) => devices.find((device) => device.model === model) ?? [],
+    );
+
+    useEffect(() => {
+      window.larumDev.scanQrCode = onScan;
+      return () => {
+        window.larumDev.scanQrCode = undefined;
+      };
+    }, [onScan]);
+
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.viewfinder, isTorchOn && styles.lit]}>
+        {firstOfEachModel.map(({ model, qrText }) => (
+          <Pressable
+            key={model}
+            role="button"
+            aria-label={`Scan ${model}`}
+            onPress={() => onScan(qrText)}
+          >
+            <DeviceIllustration model={model} size={48} tone="info" />
+          </Pressable>
+        ))}
+      </View>
+    );
+  };
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    backgroundColor: colors.raised,
+  },
+  lit: { backgroundColor: colors.barBorder },
+});

@@ -1,0 +1,40 @@
+import { subDays } from 'date-fns/subDays';
+
+import type { Chart, Device } from '@/models';
+
+import { filterByHome, getById, requireRecord, type RouteHandlers } from './handlers';
+
+function buildEmptyChart({ capabilities }: Device, dayCount: number): Chart {
+  const now = new Date();
+  return {
+    from: subDays(now, dayCount).toISOString(),
+    to: now.toISOString(),
+    bucketSeconds: 3_600,
+    series: capabilities.measures.map((measure) => ({ measure, points: [] })),
+  };
+}
+
+export const airRoutes = {
+  'GET /v1/air-scales': () => ({
+    tvocPpb: { lower: 220, upper: 660 },
+    co2eqPpm: { lower: 1_000, upper: 2_000 },
+    coPpm: { lower: 30, upper: 70 },
+    moldRisk: { lower: 33, upper: 66 },
+    dampHumidityPct: 70,
+    comfortTempC: { min: 20, max: 26 },
+    comfortHumidityPct: { min: 30, max: 60 },
+  }),
+  'GET /v1/devices/{deviceId}/air-summary': (_, { airSummary }) => airSummary,
+  'GET /v1/devices/{deviceId}/air-analysis': (_, { airAnalysis }) => airAnalysis,
+  'GET /v1/devices/{deviceId}/day-chart': ({ path }, { dayChart, devices }) =>
+    dayChart ?? buildEmptyChart(getById(devices, path.deviceId), 1),
+  'GET /v1/devices/{deviceId}/week-chart': ({ path }, { weekChart, devices }) =>
+    weekChart ?? buildEmptyChart(getById(devices, path.deviceId), 7),
+  'GET /v1/devices/{deviceId}/readings/export': ({ path }, { devices }) =>
+    ['time_utc', getById(devices, path.deviceId).latestReading?.at].join('\n'),
+  'GET /v1/homes/{homeId}/reports': ({ path }, { reports }) => ({
+    items: filterByHome(reports, path.homeId),
+  }),
+  'GET /v1/homes/{homeId}/reports/{weekStart}': ({ path }, { reports }) =>
+    requireRecord(reports.find(({ weekStart }) => weekStart === path.weekStart)),
+} satisfies Partial<RouteHandlers>;

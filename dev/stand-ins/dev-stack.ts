@@ -1,0 +1,51 @@
+import { create } from 'axios';
+
+import { createHttpProvisioner } from '@/infrastructure/http-provisioner';
+import type { PushWebhookRequest } from '@/models';
+
+const SERVER_PORT_OFFSET = -1;
+const SIMULATOR_PORT_OFFSET = 9;
+const PUSH_RETRY_DELAY_MS = 2_000;
+
+/** The dev server and the simulator listen beside the bundler that served the app. */
+export function getDevStackUrls(bundlerHost: string) {
+  const [hostname, port] = bundlerHost.split(':');
+  return {
+    serverUrl: `http://${hostname}:${Number(port) + SERVER_PORT_OFFSET}`,
+    simulatorUrl: `http://${hostname}:${Number(port) + SIMULATOR_PORT_OFFSET}`,
+  };
+}
+
+/** The production HTTP client, pointed at the simulator in place of a device's hotspot. */
+export function createSimulatorProvisioner(simulatorUrl: string) {
+  return createHttpProvisioner({
+    joinHotspot: ({ model, serial }) =>
+      Promise.resolve(`${simulatorUrl}/hotspots/${model}/${serial}`),
+    leaveHotspot: () => Promise.resolve(),
+  });
+}
+
+interface SentPushes {
+  items: PushWebhookRequest[];
+  lastSequence: number;
+}
+
+/** Reports every push that the dev server's gateway sends to `token`, until the app exits. */
+export async function pollSentPushes(
+  serverUrl: string,
+  token: string,
+  onPush: (push: PushWebhookRequest) => void,
+): Promise<never> {
+  const client = create({ baseURL: serverUrl });
+  let after: number | undefined;
+  for (;;) {
+    try {
+      const params = { token, after };
+      const data: SentPushes = (await client.get<SentPushes>('/dev/pushes', { params })).data;
+      after = data.lastSequence;
+      data.items.forEach(onPush);
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, PUSH_RETRY_DELAY_MS));
+    }
+  }
+}

@@ -1,0 +1,23 @@
+import '@/content/i18n';
+
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { createQueryClient, persistOptions } from './queries/query-cache';
+import { ServicesContext, type Services } from './services';
+
+export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
+  const [queryClient] = useState(createQueryClient);
+
+  return (
+    <ServicesContext value={services}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <GestureHandlerRootView>
+          <KeyboardProvider>{children}</KeyboardProvider>
+        </GestureHandlerRootView>
+      </PersistQueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useIsSignedIn } from '@/store/session-store';
+
+import { useApi } from '../use-api';
+import { persistedQueryOptions } from './query-cache';
+import { queryKeys } from './query-keys';
+
+export function useUserQuery() {
+  const api = useApi();
+  return useQuery({
+    ...persistedQueryOptions,
+    enabled: useIsSignedIn(),
+    queryKey: queryKeys.user,
+    queryFn: () => api.sendRequest('GET /v1/me', {}),
+  });
+}
+
+export function useSubscriptionQuery() {
+  const api = useApi();
+  return useQuery({
+    ...persistedQueryOptions,
+    queryKey: queryKeys.subscription,
+    queryFn: () => api.sendRequest('GET /v1/me/subscription', {}),
+  });
+}

@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import type { PermissionStatus } from './phone';
+
+export interface QrScannerProps {
+  isTorchOn: boolean;
+  /** Called repeatedly while a code is in view. */
+  onScan: (text: string) => void;
+}
+
+export interface Camera {
+  getPermission(): Promise<PermissionStatus>;
+  requestPermission(): Promise<PermissionStatus>;
+  /** The camera preview, which fills its parent. */
+  QrScanner: ComponentType<QrScannerProps>;
+}

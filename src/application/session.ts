@@ -1,0 +1,48 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { Session } from '@/models';
+import { usePreferencesStore } from '@/store/preferences-store';
+import { useSessionStore } from '@/store/session-store';
+
+import { queryPersister } from './queries/query-cache';
+import { queryKeys } from './queries/query-keys';
+import type { Services } from './services';
+
+/** Loads the stored token and preferences. It needs no network. */
+export async function restoreSession({ tokenStorage, crashReporter }: Services): Promise<void> {
+  const [token] = await Promise.all([
+    tokenStorage.readToken().catch((error: unknown) => {
+      crashReporter.reportError(error);
+      return undefined;
+    }),
+    usePreferencesStore.persist.rehydrate(),
+  ]);
+  useSessionStore.setState({ status: token ? 'signedIn' : 'signedOut', token });
+}
+
+export async function startSession(
+  { tokenStorage }: Services,
+  queryClient: QueryClient,
+  { token, user }: Session,
+): Promise<void> {
+  await tokenStorage.writeToken(token);
+  queryClient.removeQueries();
+  queryClient.setQueryData(queryKeys.user, user);
+  useSessionStore.setState({ status: 'signedIn', token, isChoosingHome: true });
+}
+
+/** Removes the token and everything that the phone holds about the account. */
+export async function endSession(
+  { tokenStorage, location, crashReporter }: Services,
+  queryClient: QueryClient,
+  status: 'signedOut' | 'expired',
+): Promise<void> {
+  useSessionStore.setState({ status, token: undefined });
+  usePreferencesStore.setState({ selectedHomeId: undefined });
+  queryClient.removeQueries();
+  await Promise.all([
+    tokenStorage.deleteToken(),
+    queryPersister.removeClient(),
+    location.setGeofences([]),
+  ]).catch((error: unknown) => crashReporter.reportError(error));
+}

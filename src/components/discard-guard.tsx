@@ -1,0 +1,31 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from './confirm-dialog';
+
+/** Asks before the header button, the back gesture or Android's back button discards typed text. */
+export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmDialog
+      isDestructive
+      isOpen={blockedAction !== undefined}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      onConfirm={() => {
+        setBlockedAction(undefined);
+        if (blockedAction) navigation.dispatch(blockedAction);
+      }}
+      onCancel={() => setBlockedAction(undefined)}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { Redirect, Stack } from 'expo-router';
+
+import { CurrentHomeContext } from '@/application/current-home';
+import { useHomesQuery } from '@/application/queries/home-queries';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { DashboardSkeleton } from '@/features/dashboard/dashboard-skeleton';
+import { usePreferencesStore } from '@/store/preferences-store';
+import { useSessionStore } from '@/store/session-store';
+
+import { useStackOptions } from './use-stack-options';
+
+/** Provides the selected home to its routes, or leads to choosing or creating one. */
+export function HomeLayout() {
+  const homesQuery = useHomesQuery();
+  const selectedHomeId = usePreferencesStore((state) => state.selectedHomeId);
+  const isChoosingHome = useSessionStore((state) => state.isChoosingHome);
+  const stackOptions = useStackOptions();
+
+  const homes = homesQuery.data;
+  if (!homes) {
+    return (
+      <Screen exit="none">
+        <QueryContent query={homesQuery} skeleton={<DashboardSkeleton />}>
+          {() => null}
+        </QueryContent>
+      </Screen>
+    );
+  }
+
+  const home = homes.find(({ id }) => id === selectedHomeId) ?? homes[0];
+  if (!home) return <Redirect href="/homes/new" />;
+  if (isChoosingHome) return <Redirect href="/homes" />;
+
+  return (
+    <CurrentHomeContext value={home}>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Screen name="(tabs)" />
+      </Stack>
+    </CurrentHomeContext>
+  );
+}

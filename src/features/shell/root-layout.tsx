@@ -1,0 +1,55 @@
+import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import { useLiveUpdates } from '@/application/realtime/use-live-updates';
+import { useServices } from '@/application/services';
+import { restoreSession } from '@/application/session';
+import { useConnectivityTracking } from '@/application/use-connectivity-tracking';
+import { useSessionRenewal } from '@/application/use-session-renewal';
+import { colors, ToastHost } from '@/design-system';
+import { useSessionStore } from '@/store/session-store';
+
+import { useStackOptions } from './use-stack-options';
+
+const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
+
+/** The work that runs on every screen while a user is signed in. */
+function SignedInEffects() {
+  useSessionRenewal();
+  useLiveUpdates();
+  return null;
+}
+
+export function RootLayout() {
+  const services = useServices();
+  const status = useSessionStore((state) => state.status);
+  const stackOptions = useStackOptions();
+  useConnectivityTracking();
+
+  useEffect(() => {
+    void restoreSession(services).finally(hideSplashScreen);
+  }, [services]);
+
+  if (status === 'restoring') return null;
+  const isSignedIn = status === 'signedIn';
+
+  return (
+    <ThemeProvider value={theme}>
+      <StatusBar style="light" />
+      <ToastHost>
+        {/* Routes outside both groups, such as the Alarm Screen, open with or without a session. */}
+        <Stack screenOptions={stackOptions}>
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="(signed-in)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="(signed-out)" />
+          </Stack.Protected>
+        </Stack>
+        {isSignedIn && <SignedInEffects />}
+      </ToastHost>
+    </ThemeProvider>
+  );
+}

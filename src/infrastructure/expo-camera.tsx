@@ -1,0 +1,24 @@
+import { Camera as CameraPermissions, CameraView } from 'expo-camera';
+import { StyleSheet } from 'react-native';
+
+import type { Camera, QrScannerProps } from '@/application/services/camera';
+
+import { convertPermission } from './permission-status';
+
+function QrScanner({ isTorchOn, onScan }: QrScannerProps) {
+  return (
+    <CameraView
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+      onBarcodeScanned={({ data }) => onScan(data)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+export const expoCamera: Camera = {
+  getPermission: async () => convertPermission(await CameraPermissions.getCameraPermissionsAsync()),
+  requestPermission: async () =>
+    convertPermission(await CameraPermissions.requestCameraPermissionsAsync()),
+  QrScanner,
+};

@@ -1,0 +1,21 @@
+import { setStringAsync } from 'expo-clipboard';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { Sharing } from '@/application/services/phone';
+
+export const expoSharing: Sharing = {
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  async shareCsv(fileName, content) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+};
