@@ -1,0 +1,15 @@
+import { Grid, Skeleton } from '@/design-system';
+
+export function DashboardSkeleton() {
+  return (
+    <>
+      <Skeleton height={204} />
+      <Skeleton height={68} />
+      <Skeleton height={26} width={96} />
+      <Grid>
+        <Skeleton height={144} />
+        <Skeleton height={144} />
+      </Grid>
+    </>
+  );
+}
