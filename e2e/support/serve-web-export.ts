@@ -1,0 +1,15 @@
+import path from 'node:path';
+
+import { serve } from '@hono/node-server';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+
+import { ports } from '@dev/scripts/addresses';
+import { PROJECT_ROOT, runCommand } from '@dev/scripts/commands';
+
+const root = path.join(PROJECT_ROOT, 'dev/dist');
+
+runCommand('npx expo export --no-minify --platform web dev');
+
+const app = new Hono().use(serveStatic({ root }), serveStatic({ root, path: 'index.html' }));
+serve({ fetch: app.fetch, hostname: 'localhost', port: ports.app });
