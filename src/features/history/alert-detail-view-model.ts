@@ -1,0 +1,59 @@
+import type { Href } from 'expo-router';
+import { t } from 'i18next';
+
+import { formatEventDuration, getEventHeading, hasDuration } from '@/components/event-view-model';
+import { joinDetails } from '@/content/format-text';
+import { formatDate, formatDay, formatTime } from '@/content/format-time';
+import type { Tone } from '@/design-system';
+import type { DeviceEvent } from '@/models';
+import { isHazard } from '@/models/hazard';
+
+import type { TimelineStep } from './timeline-view-model';
+
+function getAlertState(event: DeviceEvent): { tone: Tone; eyebrow: string } {
+  const { startedAt, endedAt } = event;
+  if (!hasDuration(event)) return { tone: 'neutral', eyebrow: event.deviceName };
+  if (event.phase === 'resolved')
+    return { tone: 'warning', eyebrow: t('history.detail.notCleared') };
+  if (!endedAt) return { tone: getEventHeading(event).tone, eyebrow: t('history.detail.ongoing') };
+
+  const duration = formatEventDuration(startedAt, endedAt);
+  return { tone: 'neutral', eyebrow: t('history.detail.ended', { duration }) };
+}
+
+export function getAlertPanel(event: DeviceEvent, now: Date) {
+  const { room, startedAt } = event;
+  return {
+    ...getAlertState(event),
+    title: getEventHeading(event).title,
+    detail: joinDetails(room, `${formatDay(startedAt, now)}, ${formatTime(startedAt)}`),
+  };
+}
+
+/** The next step for an Event that still needs attention or has a clip. */
+export function getAlertAction(event: DeviceEvent): { label: string; href: Href } | undefined {
+  const { id, type, endedAt, phase } = event;
+  if (event.clipDurationSeconds !== undefined) {
+    return { label: t('history.detail.playClip'), href: `/clips/${id}` };
+  }
+  if (endedAt && phase !== 'resolved') return undefined;
+  if (isHazard(type)) return { label: t('history.detail.openAlarm'), href: `/alarm/${id}` };
+  if (type === 'coElevated' || type === 'iaqPoor') {
+    return { label: t('history.detail.whatToDo'), href: `/alarm/${id}` };
+  }
+  return undefined;
+}
+
+/** A plain-text record of the Event, for a landlord, an insurer or a family member. */
+export function formatAlertRecord(event: DeviceEvent, steps: TimelineStep[]): string {
+  const heading = joinDetails(
+    t('common.appName'),
+    getEventHeading(event).title,
+    event.room,
+    formatDate(event.startedAt),
+  );
+  return [
+    heading,
+    ...steps.map(({ time, title, detail }) => joinDetails(time, title, detail)),
+  ].join('\n');
+}
