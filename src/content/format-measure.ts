@@ -1,4 +1,6 @@
-import type { Measure } from '@/models';
+import { t } from 'i18next';
+
+import type { Measure, Range } from '@/models';
 import type { TemperatureUnit } from '@/store/preferences-store';
 
 const fixedUnits = { coPpm: 'ppm', co2eqPpm: 'ppm', tvocPpb: 'ppb', humidityPct: '%' };
@@ -22,8 +24,20 @@ export function getMeasureUnit(measure: Measure, unit: TemperatureUnit): string 
   return unit === 'fahrenheit' ? '°F' : '°C';
 }
 
+export function appendUnit(text: string, measure: Measure, unit: TemperatureUnit): string {
+  const separator = measure === 'humidityPct' ? '' : ' ';
+  return text + separator + getMeasureUnit(measure, unit);
+}
+
 /** "21.4 °C", "46%" or "142 ppb" */
 export function formatMeasure(measure: Measure, value: number, unit: TemperatureUnit): string {
-  const separator = measure === 'humidityPct' ? '' : ' ';
-  return formatMeasureValue(measure, value, unit) + separator + getMeasureUnit(measure, unit);
+  return appendUnit(formatMeasureValue(measure, value, unit), measure, unit);
+}
+
+/** "19.8–22.6", or "-4.0 to 2.5" where a dash would read as a minus sign. */
+export function formatRange(measure: Measure, range: Range, unit: TemperatureUnit): string {
+  const min = formatMeasureValue(measure, range.min, unit);
+  const max = formatMeasureValue(measure, range.max, unit);
+  if (min === max) return min;
+  return min.startsWith('-') ? t('measures.range', { min, max }) : `${min}–${max}`;
 }

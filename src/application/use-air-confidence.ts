@@ -1,0 +1,36 @@
+import type { Hazard } from '@/models';
+import { isHazard } from '@/models/hazard';
+
+import { useDevicesQuery } from './queries/device-queries';
+import { useOpenAlarmsQuery } from './queries/event-queries';
+import { useFreshness, type Freshness } from './use-freshness';
+
+/** A hazard that is sounding, silenced, or marked resolved and not yet cleared by its device. */
+export interface OpenHazard {
+  hazard: Hazard;
+  room: string;
+  eventId?: string;
+}
+
+interface AirConfidence {
+  freshness: Freshness;
+  openHazard?: OpenHazard;
+  /** Air is called good only on confirmed data, in a home without an open hazard. */
+  canSayGood: boolean;
+}
+
+export function useAirConfidence(homeId: string): AirConfidence {
+  const devicesQuery = useDevicesQuery(homeId);
+  const freshness = useFreshness(devicesQuery);
+  const { data: alarms = [] } = useOpenAlarmsQuery();
+
+  const alarmHazards = alarms
+    .filter((alarm) => alarm.homeId === homeId)
+    .flatMap(({ id, type, room }) => (isHazard(type) ? [{ hazard: type, room, eventId: id }] : []));
+  const deviceHazards = (devicesQuery.data ?? []).flatMap(({ room, problems }) =>
+    problems.flatMap(({ hazard, eventId }) => (hazard ? [{ hazard, room, eventId }] : [])),
+  );
+  const openHazard = alarmHazards[0] ?? deviceHazards[0];
+
+  return { freshness, openHazard, canSayGood: freshness === 'current' && !openHazard };
+}

@@ -1,0 +1,116 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  useAirScalesQuery,
+  useChartQuery,
+  type ChartPeriod,
+} from '@/application/queries/air-queries';
+import { useTemperatureUnit } from '@/application/use-temperature-unit';
+import { Card, Icon, SegmentedControl, Skeleton, spacing, Text } from '@/design-system';
+import type { Device, Measure } from '@/models';
+
+import { buildChartGeometry, CHART_HEIGHT } from './chart-geometry';
+import { ChartPlot } from './chart-plot';
+import { ChartScrubber } from './chart-scrubber';
+import type { ChartInput } from './chart-view-model';
+import { InlineFailure } from './inline-failure';
+
+const READOUT_HEIGHT = 40;
+
+function SeriesChart({ input }: { input: ChartInput }) {
+  const [width, setWidth] = useState(0);
+  const geometry = buildChartGeometry(input, width);
+
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <ChartScrubber key={input.measure} input={input} geometry={geometry}>
+        {width > 0 && <ChartPlot geometry={geometry} />}
+      </ChartScrubber>
+    </View>
+  );
+}
+
+interface ChartContentProps {
+  deviceId: string;
+  period: ChartPeriod;
+  measure: Measure;
+}
+
+function ChartContent({ deviceId, period, measure }: ChartContentProps) {
+  const { t } = useTranslation();
+  const query = useChartQuery(deviceId, period);
+  const { data: scales } = useAirScalesQuery();
+  const unit = useTemperatureUnit();
+
+  if (!query.data) {
+    if (query.error) return <InlineFailure title={t('measures.chart.failed')} query={query} />;
+    return <Skeleton height={CHART_HEIGHT + READOUT_HEIGHT} />;
+  }
+
+  const { series, ...timeAxis } = query.data;
+  const points = series.find((item) => item.measure === measure)?.points ?? [];
+  if (points.length > 0)
+    return <SeriesChart input={{ ...timeAxis, measure, points, period, unit, scales }} />;
+
+  return (
+    <Card style={styles.empty}>
+      <Icon icon={ChartLine} />
+      <Text variant="label" align="center">
+        {t(`measures.chart.empty.${period}`)}
+      </Text>
+      <Text variant="caption" align="center">
+        {t('measures.chart.emptyHint')}
+      </Text>
+    </Card>
+  );
+}
+
+/** The measure that makes the air worse than good, else the one that changes most in a day. */
+function getInitialMeasure({ capabilities, latestReading }: Device): Measure | undefined {
+  if (!capabilities.monitorsAir) return capabilities.measures[0];
+  return latestReading?.worstMeasure ?? 'tvocPpb';
+}
+
+function MeasureChart({ device, period }: { device: Device; period: ChartPeriod }) {
+  const { t } = useTranslation();
+  const [measure, setMeasure] = useState(getInitialMeasure(device));
+  if (!measure) return null;
+
+  const options = device.capabilities.measures.map((value) => ({
+    value,
+    label: t(`measures.tabs.${value}`),
+    spokenLabel: t(`measures.names.${value}`),
+  }));
+
+  return (
+    <View style={styles.chart}>
+      {options.length > 1 && (
+        <SegmentedControl options={options} selectedValue={measure} onSelect={setMeasure} />
+      )}
+      <ChartContent deviceId={device.id} period={period} measure={measure} />
+    </View>
+  );
+}
+
+/** The last 24 hours of each measure of `device`. */
+export function DayChart({ device }: { device: Device }) {
+  return <MeasureChart device={device} period="day" />;
+}
+
+/** The last 7 days of each measure of `device`, for subscribers. */
+export function WeekChart({ device }: { device: Device }) {
+  return <MeasureChart device={device} period="week" />;
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: spacing.md },
+  empty: {
+    minHeight: CHART_HEIGHT + READOUT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+});
