@@ -29,6 +29,13 @@ const { serverUrl, simulatorUrl } = getDevStackUrls(window.location.host);
 const pushToken = getBrowserPushToken();
 const { pushNotifications, deliverPush } = createStandInPushNotifications(pushToken);
 
+const pushPollingStart = pollSentPushes(serverUrl, pushToken, ({ title, body, data }) => {
+  const { network, notificationPermission } = useControls.getState();
+  if (network === 'offline' || notificationPermission !== 'granted') return;
+  deliverPush({ data, wasTapped: false });
+  showSystemBanner({ title, body, onPress: () => deliverPush({ data, wasTapped: true }) });
+});
+
 const services: Services = {
   ...browserPhoneServices,
   ...createControlledServices(
@@ -37,18 +44,14 @@ const services: Services = {
   ),
   realtime: createSocketRealtime(serverUrl),
   appInfo: { version: readBuildConfig().version, shopUrl: 'https://shop.example.com' },
-  pushNotifications,
+  pushNotifications: {
+    ...pushNotifications,
+    getToken: () => pushPollingStart.then(() => pushNotifications.getToken()),
+  },
   deviceProvisioner: createSimulatorProvisioner(simulatorUrl),
   HomeMap: DrawnHomeMap,
   ClipPlayer: ExpoClipPlayer,
 };
-
-void pollSentPushes(serverUrl, pushToken, ({ title, body, data }) => {
-  const { network, notificationPermission } = useControls.getState();
-  if (network === 'offline' || notificationPermission !== 'granted') return;
-  deliverPush({ data, wasTapped: false });
-  showSystemBanner({ title, body, onPress: () => deliverPush({ data, wasTapped: true }) });
-});
 
 export default function BrowserApp() {
   // A phone build embeds the fonts; a browser downloads them.

@@ -30,22 +30,30 @@ interface SentPushes {
   lastSequence: number;
 }
 
-/** Reports every push that the dev server's gateway sends to `token`, until the app exits. */
+/**
+ * Reports every push that the dev server's gateway sends to `token`, until the app exits.
+ * Resolves once polling has started, after which no push is missed.
+ */
 export async function pollSentPushes(
   serverUrl: string,
   token: string,
   onPush: (push: PushWebhookRequest) => void,
-): Promise<never> {
+): Promise<void> {
   const client = create({ baseURL: serverUrl });
-  let after: number | undefined;
-  for (;;) {
+
+  async function fetchPushes(after?: number): Promise<SentPushes> {
     try {
-      const params = { token, after };
-      const data: SentPushes = (await client.get<SentPushes>('/dev/pushes', { params })).data;
-      after = data.lastSequence;
-      data.items.forEach(onPush);
+      return (await client.get<SentPushes>('/dev/pushes', { params: { token, after } })).data;
     } catch {
       await new Promise((resolve) => setTimeout(resolve, PUSH_RETRY_DELAY_MS));
+      return fetchPushes(after);
     }
   }
+
+  function reportPushes({ items, lastSequence }: SentPushes) {
+    items.forEach(onPush);
+    void fetchPushes(lastSequence).then(reportPushes);
+  }
+
+  reportPushes(await fetchPushes());
 }
