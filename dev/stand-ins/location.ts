@@ -10,13 +10,20 @@ const fixes = {
   away: { lat: 40.7812, lon: -73.9665, accuracyM: 15 },
 };
 
+const accuracies = {
+  home: 'precise',
+  away: 'precise',
+  edge: 'approximate',
+  unavailable: 'off',
+} as const;
+
 export const standInLocation: LocationService = {
   getPermission() {
     const controls = useControls.getState();
     const foreground = controls.locationPermission;
     const background =
       foreground === 'granted' ? controls.backgroundLocationPermission : foreground;
-    return Promise.resolve({ foreground, background });
+    return Promise.resolve({ foreground, background, accuracy: accuracies[controls.location] });
   },
   requestForegroundPermission: () => requestStandInPermission('locationPermission'),
   requestBackgroundPermission: () => requestStandInPermission('backgroundLocationPermission'),

@@ -14,6 +14,8 @@ export interface LocationFix extends Coordinates {
 export interface LocationPermission {
   foreground: PermissionStatus;
   background: PermissionStatus;
+  /** `off` means that location is switched off for the whole phone. */
+  accuracy: 'precise' | 'approximate' | 'off';
 }
 
 export type Geofence = Pick<Home, 'id' | 'lat' | 'lon' | 'radiusM'>;

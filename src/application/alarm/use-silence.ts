@@ -1,0 +1,34 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import type { DeviceEvent } from '@/models';
+
+import { queryKeys } from '../queries/query-keys';
+import { useServices } from '../services';
+import { useDeviceCommands } from '../use-device-commands';
+
+/** Sends the silence command for `event`. The Event itself says when the alarm is silenced. */
+export function useSilence(event: DeviceEvent) {
+  const queryClient = useQueryClient();
+  const { phone } = useServices();
+  const { silenceAlarm } = useDeviceCommands();
+
+  const { mutate, data, variables, isPending } = useMutation({
+    mutationFn: ({ id }: DeviceEvent) => silenceAlarm(id),
+    onSuccess: async ({ ok }, { id, deviceId }) => {
+      phone.playHaptic(ok ? 'success' : 'error');
+      if (!ok) return;
+      // Without the socket, the new phase would otherwise wait for the next poll.
+      const changedKeys = [queryKeys.event(id), queryKeys.openAlarms, queryKeys.device(deviceId)];
+      await Promise.all(changedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+    },
+  });
+
+  // A failure no longer applies once anyone has silenced the alarm since.
+  const isCurrent = variables?.id === event.id && variables.silencedAt === event.silencedAt;
+
+  return {
+    sendSilence: () => mutate(event),
+    isSilencing: isCurrent && isPending,
+    failure: isCurrent && data?.ok === false ? (data.reason ?? 'notConfirmed') : undefined,
+  };
+}

@@ -1,0 +1,19 @@
+import { hazardValues, type EventType } from './api-schema';
+
+/** The Event types that have an Alarm Screen, most urgent first. */
+const alarmTypes = [...hazardValues, 'coElevated', 'iaqPoor'] as const;
+
+export type AlarmType = (typeof alarmTypes)[number];
+
+export function isAlarmType(type: EventType | undefined): type is AlarmType {
+  return alarmTypes.some((alarmType) => alarmType === type);
+}
+
+export function isMoreUrgent(type: AlarmType, otherType: AlarmType): boolean {
+  return alarmTypes.indexOf(type) < alarmTypes.indexOf(otherType);
+}
+
+/** Whether a hazard threatens people or the building, which decides the advice for it. */
+export function getThreat(type: EventType): 'life' | 'property' {
+  return type === 'leak' || type === 'freeze' ? 'property' : 'life';
+}
