@@ -88,5 +88,14 @@ module.exports = defineConfig([
     files: testFiles,
     extends: [typescriptEslint.configs.disableTypeChecked],
   },
+  {
+    files: ['dev/simulator/control-page/static/*.js'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    // Playwright reads a fixture's dependencies from its first parameter, even if there are none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   layerBoundaries,
 ]);
