@@ -1313,6 +1313,9 @@ components:
         eventType: { $ref: '#/components/schemas/EventType' }
         startedAt: { type: string, format: date-time }
         coPpm: { type: string }
+        notificationSequence:
+          type: string
+          description: The `notificationSequence` of the Event when the push was created.
         weekStart: { type: string, format: date }
     PushWebhookRequest:
       type: object
@@ -1719,6 +1722,9 @@ components:
         revision:
           type: integer
           description: Increases with every stored change, so a client can discard an older copy.
+        notificationSequence:
+          type: integer
+          description: Increases each time members are notified, so a re-alarm has a higher value.
         phase:
           allOf: [{ $ref: '#/components/schemas/AlarmPhase' }]
           description: Present for the four hazards.
