@@ -5,12 +5,13 @@ import type { Camera, QrScannerProps } from '@/application/services/camera';
 
 import { convertPermission } from './permission-status';
 
-function QrScanner({ isTorchOn, onScan }: QrScannerProps) {
+function QrScanner({ isTorchOn, onScan, onError }: QrScannerProps) {
   return (
     <CameraView
       enableTorch={isTorchOn}
       barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
       onBarcodeScanned={({ data }) => onScan(data)}
+      onMountError={() => onError()}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -6,6 +6,8 @@ export interface QrScannerProps {
   isTorchOn: boolean;
   /** Called repeatedly while a code is in view. */
   onScan: (text: string) => void;
+  /** The preview could not start, for example on a phone without a rear camera. */
+  onError: () => void;
 }
 
 export interface Camera {

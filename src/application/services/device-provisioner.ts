@@ -1,17 +1,27 @@
 import type { DeviceIdentity } from '@/models';
 
-export interface ProvisionRequest {
+export interface WifiCredentials {
   ssid: string;
   password: string;
+}
+
+export interface ProvisionRequest extends WifiCredentials {
   /** Absent when a paired device only changes its network. */
   pairingToken?: string;
 }
 
-export type ProvisionResult = 'accepted' | 'wrongPassword' | 'networkNotFound' | 'deviceNotFound';
+/** Why the phone could not join the hotspot. Android requires location access to join one. */
+export type HotspotFailure = 'deviceNotFound' | 'wifiDisabled' | 'locationRequired';
+
+export type ProvisionFailure = HotspotFailure | 'wrongPassword' | 'networkNotFound';
 
 export interface DeviceProvisioner {
-  /** Sends the Wi-Fi details from the phone straight to the device. */
-  provisionDevice(device: DeviceIdentity, request: ProvisionRequest): Promise<ProvisionResult>;
+  /** Sends the Wi-Fi details from the phone straight to the device. Never rejects. */
+  provisionDevice(
+    device: DeviceIdentity,
+    request: ProvisionRequest,
+    signal: AbortSignal,
+  ): Promise<'accepted' | ProvisionFailure>;
 }
 
 export interface WifiNetwork {

@@ -1,0 +1,1 @@
+export { ChangeWifiScreen as default } from '@/features/add-device/change-wifi-screen';

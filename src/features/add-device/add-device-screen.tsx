@@ -1,0 +1,99 @@
+import { Redirect } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentHome } from '@/application/current-home';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+
+import { ConnectionStep } from './connection-step';
+import { NameStep } from './name-step';
+import { ScanStep } from './scan-step';
+import { SerialStep } from './serial-step';
+import { useAddDeviceController, type AddDeviceController } from './use-add-device-controller';
+import { useCameraAccess } from './use-camera-access';
+import { WifiStep } from './wifi-step';
+
+function IdentityStep({ controller }: { controller: AddDeviceController }) {
+  const { flow, serialForm, isTypingSerial, setIsTypingSerial, acceptIdentity } = controller;
+  const cameraAccess = useCameraAccess(!isTypingSerial);
+
+  if (isTypingSerial || cameraAccess === 'denied') {
+    return (
+      <SerialStep
+        flow={flow}
+        form={serialForm}
+        isCameraDenied={cameraAccess === 'denied'}
+        onIdentified={acceptIdentity}
+        onScanCode={() => setIsTypingSerial(false)}
+      />
+    );
+  }
+
+  return (
+    <ScanStep
+      flow={flow}
+      hasCameraAccess={cameraAccess === 'granted'}
+      onIdentified={acceptIdentity}
+      onTypeSerial={() => setIsTypingSerial(true)}
+    />
+  );
+}
+
+function CurrentStep({ controller }: { controller: AddDeviceController }) {
+  const { t } = useTranslation();
+  const { flow, identity, attempt, wifiForm, nameForm, openStep, startConnection } = controller;
+
+  if (!identity || flow.currentStep === 'identity') return <IdentityStep controller={controller} />;
+
+  if (attempt) {
+    return (
+      <ConnectionStep
+        flow={flow}
+        identity={identity}
+        attempt={attempt}
+        cancelLabel={t('addDevice.connection.cancel')}
+        onRetry={startConnection}
+        onEditWifi={() => openStep('wifi')}
+        onCancel={controller.requestCancellation}
+      />
+    );
+  }
+
+  if (flow.currentStep === 'name') {
+    return <NameStep flow={flow} form={nameForm} identity={identity} onSubmit={startConnection} />;
+  }
+
+  return (
+    <WifiStep
+      flow={flow}
+      form={wifiForm}
+      identity={identity}
+      submitLabel={t('common.next')}
+      onSubmit={() => openStep('name')}
+    />
+  );
+}
+
+function AddDeviceFlow() {
+  const { t } = useTranslation();
+  const controller = useAddDeviceController();
+
+  return (
+    <>
+      <CurrentStep controller={controller} />
+      <ConfirmDialog
+        isDestructive
+        isOpen={controller.isCancelDialogOpen}
+        title={t('addDevice.connection.cancelDialog.title')}
+        message={t('addDevice.connection.cancelDialog.message')}
+        confirmLabel={t('addDevice.connection.cancel')}
+        cancelLabel={t('addDevice.connection.cancelDialog.keep')}
+        onConfirm={controller.confirmCancellation}
+        onCancel={controller.dismissCancellation}
+      />
+    </>
+  );
+}
+
+export function AddDeviceScreen() {
+  return useCurrentHome().role === 'owner' ? <AddDeviceFlow /> : <Redirect href="/" />;
+}

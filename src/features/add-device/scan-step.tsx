@@ -1,0 +1,64 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner, Button, Text } from '@/design-system';
+import type { DeviceIdentity } from '@/models';
+
+import { StepScreen, type Flow } from './step-screen';
+import { useScanController } from './use-scan-controller';
+import { Viewfinder } from './viewfinder';
+
+interface ScanStepProps {
+  flow: Flow;
+  hasCameraAccess: boolean;
+  onIdentified: (identity: DeviceIdentity) => void;
+  onTypeSerial: () => void;
+}
+
+export function ScanStep({ flow, hasCameraAccess, onIdentified, onTypeSerial }: ScanStepProps) {
+  const { t } = useTranslation();
+  const { problem, isChecking, handleScan, checkIdentity } = useScanController(onIdentified);
+  const retryIdentity = problem?.retryIdentity;
+
+  const footer = (
+    <Button
+      variant="secondary"
+      icon={Keyboard}
+      label={t('addDevice.scan.typeSerial')}
+      onPress={onTypeSerial}
+    />
+  );
+
+  return (
+    <StepScreen flow={flow} footer={footer}>
+      <View>
+        <Text role="heading" variant="title">
+          {t('addDevice.scan.title')}
+        </Text>
+        <Text>{t('addDevice.scan.message')}</Text>
+      </View>
+      {problem && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          title={problem.title}
+          message={problem.advice}
+          action={
+            retryIdentity && {
+              label: t('common.retry'),
+              onPress: () => checkIdentity(retryIdentity),
+            }
+          }
+        />
+      )}
+      <Viewfinder
+        hasCameraAccess={hasCameraAccess}
+        isChecking={isChecking}
+        onScan={handleScan}
+        onError={onTypeSerial}
+      />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { closeScreen } from '@/application/navigation';
+import { useApi } from '@/application/use-api';
+import { useFeedback } from '@/application/use-feedback';
+import { useScreenExit } from '@/application/use-screen-exit';
+import type { Device } from '@/models';
+
+import type { Flow } from './step-screen';
+import { useDeviceConnection } from './use-device-connection';
+import { usePairing } from './use-pairing';
+import { useWifiForm } from './wifi-form';
+
+/** Only a device whose pairing is unfinished is registered again, to get a new pairing token. */
+export function useChangeWifiController(device: Device) {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { showToast } = useFeedback();
+  const form = useWifiForm();
+  const { registerDevice } = usePairing(device.homeId);
+  const { attempt, connectedDevice, connectDevice, abortConnection } = useDeviceConnection();
+  const [isResumingPairing] = useState(device.state === 'pairing');
+  const purpose = isResumingPairing ? 'resumePairing' : 'changeWifi';
+  const { id: deviceId, serial, model, name, room } = device;
+
+  async function prepareDevice() {
+    if (isResumingPairing) return registerDevice({ serial, model, name, room });
+    return { device: await api.sendRequest('GET /v1/devices/{deviceId}', { path: { deviceId } }) };
+  }
+
+  usePreventRemove(attempt !== undefined && !connectedDevice, abortConnection);
+
+  useScreenExit(connectedDevice !== undefined, () => {
+    closeScreen();
+    showToast('success', t(`addDevice.${purpose}.done`, { name }));
+  });
+
+  const flow: Flow = {
+    title: t(`addDevice.${purpose}.title`),
+    steps: ['wifi', 'connection'],
+    currentStep: attempt ? 'connection' : 'wifi',
+    onBack: attempt ? abortConnection : closeScreen,
+  };
+
+  return {
+    flow,
+    form,
+    attempt,
+    instruction: t(`addDevice.${purpose}.setupMode`),
+    startConnection: () => void connectDevice(prepareDevice, form.getValues()),
+    abortConnection,
+  };
+}

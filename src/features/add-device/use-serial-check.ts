@@ -1,0 +1,16 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useCurrentHome } from '@/application/current-home';
+import { useApi } from '@/application/use-api';
+import type { DeviceIdentity } from '@/models';
+
+/** Resolves to the identity with a normalized serial, if the device can be paired. */
+export function useSerialCheck() {
+  const api = useApi();
+  const homeId = useCurrentHome().id;
+
+  return useMutation({
+    mutationFn: (body: DeviceIdentity) =>
+      api.sendRequest('POST /v1/homes/{homeId}/serial-checks', { path: { homeId }, body }),
+  });
+}
