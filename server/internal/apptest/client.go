@@ -92,19 +92,32 @@ func (c *Client) SendRequest(tb testing.TB, method, path string, body any) Respo
 	request, err := http.NewRequestWithContext(tb.Context(), method, c.URL+path, bytes.NewReader(content))
 	require.NoError(tb, err)
 	request.Header.Set("Content-Type", "application/json")
+	response, err := c.readResponse(request)
+	require.NoError(tb, err)
+	validateResponse(tb, request, response)
+	return response
+}
+
+// DownloadText returns the body at any absolute URL, without validating the response.
+func (c *Client) DownloadText(tb testing.TB, url string) (string, error) {
+	tb.Helper()
+	request, err := http.NewRequestWithContext(tb.Context(), http.MethodGet, url, http.NoBody)
+	require.NoError(tb, err)
+	response, err := c.readResponse(request)
+	return string(response.Body), err
+}
+
+func (c *Client) readResponse(request *http.Request) (Response, error) {
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
-
-	httpResponse, err := c.httpClient.Do(request)
-	require.NoError(tb, err)
-	defer httpResponse.Body.Close()
-	responseBody, err := io.ReadAll(httpResponse.Body)
-	require.NoError(tb, err)
-
-	response := Response{StatusCode: httpResponse.StatusCode, Header: httpResponse.Header, Body: responseBody}
-	validateResponse(tb, request, response)
-	return response
+	response, err := c.httpClient.Do(request)
+	if err != nil {
+		return Response{}, err
+	}
+	defer response.Body.Close()
+	body, err := io.ReadAll(response.Body)
+	return Response{StatusCode: response.StatusCode, Header: response.Header, Body: body}, err
 }
 
 // RequireSuccess fails the test unless the status is 2xx.

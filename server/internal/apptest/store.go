@@ -38,11 +38,17 @@ func (s *Store) VerifyReceipt(_ context.Context, _ uuid.UUID, receipt string) (s
 	return status, nil
 }
 
+// IssueReceipt returns a new receipt that the store reports as active.
+func (s *Server) IssueReceipt() string {
+	receipt := uuid.NewString()
+	s.Store.SetStatus(receipt, subscription.ReceiptStatus{Active: true, ExpiresAt: s.Clock.Now().Add(SubscriptionPeriod)})
+	return receipt
+}
+
 // Subscribe gives user a subscription, and returns its receipt.
 func (s *Server) Subscribe(tb testing.TB, user *User) string {
 	tb.Helper()
-	receipt := uuid.NewString()
-	s.Store.SetStatus(receipt, subscription.ReceiptStatus{Active: true, ExpiresAt: s.Clock.Now().Add(SubscriptionPeriod)})
+	receipt := s.IssueReceipt()
 	user.Put(tb, "/v1/me/subscription", api.ReceiptRequest{Receipt: receipt}).RequireSuccess(tb)
 	return receipt
 }
