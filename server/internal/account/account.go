@@ -101,8 +101,11 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID, password str
 		if err := queries.DeleteInvitationsTo(ctx, user.Email); err != nil {
 			return fmt.Errorf("delete invitations to user %s: %w", userID, err)
 		}
-		if err := queries.LockOwnedDevices(ctx, userID); err != nil {
+		if err := queries.LockDevices(ctx, userID); err != nil {
 			return fmt.Errorf("lock devices of user %s: %w", userID, err)
+		}
+		if err := queries.DeleteOwnedHomes(ctx, userID); err != nil {
+			return fmt.Errorf("delete homes of user %s: %w", userID, err)
 		}
 		return queries.DeleteUser(ctx, userID)
 	})

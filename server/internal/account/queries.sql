@@ -15,9 +15,14 @@ UPDATE users SET display_name = @display_name WHERE id = @id RETURNING *;
 -- name: SetPasswordHash :one
 UPDATE users SET password_hash = @password_hash WHERE id = @id RETURNING *;
 
--- name: LockOwnedDevices :exec
+-- name: LockDevices :exec
 -- Device messages lock devices by serial and then users. The cascade alone could deadlock with them.
-SELECT FROM devices WHERE home_id IN (SELECT homes.id FROM homes WHERE owner_id = @owner_id) ORDER BY serial FOR UPDATE;
+SELECT FROM devices JOIN memberships USING (home_id) WHERE user_id = @user_id::uuid
+ORDER BY serial FOR UPDATE OF devices;
+
+-- name: DeleteOwnedHomes :exec
+-- Must precede DeleteUser. One cascade cannot both delete an Event and clear its references to the user.
+DELETE FROM homes WHERE owner_id = @owner_id;
 
 -- name: DeleteUser :exec
 DELETE FROM users WHERE id = @id;

@@ -1,6 +1,7 @@
 package clip_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 	"time"

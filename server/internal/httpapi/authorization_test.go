@@ -143,7 +143,8 @@ func (s scenario) prepareBody(t *testing.T) any {
 		s.Post(t, "/v1/auth/password-reset", api.EmailRequest{Email: s.Owner.Email}).RequireSuccess(t)
 		return api.PasswordResetConfirmation{Code: s.WaitForCodes(t, s.Owner.Email, 1)[0], Password: apptest.Password}
 	case "acceptInvitation":
-		invitation := s.inviteMember(t, generateEmail())
+		otherHome := scenario{Household: s.CreateHousehold(t, api.DeviceModelSmokeCo)}
+		invitation := otherHome.inviteMember(t, generateEmail())
 		return api.CodeRequest{Code: s.WaitForCodes(t, invitation.InvitedEmail, 1)[0]}
 	case "submitReceipt":
 		return api.ReceiptRequest{Receipt: s.IssueReceipt()}

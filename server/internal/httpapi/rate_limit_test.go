@@ -17,11 +17,15 @@ import (
 )
 
 func setAuthRateLimit(requestsPerMinute int) apptest.Option {
-	return func(settings *config.Config, _ *app.Dependencies) { settings.AuthRateLimitPerMinute = requestsPerMinute }
+	return func(settings *config.Config, _ *app.Dependencies) {
+		settings.AuthRateLimitPerMinute = requestsPerMinute
+	}
 }
 
 func setUserRateLimit(requestsPerMinute int) apptest.Option {
-	return func(settings *config.Config, _ *app.Dependencies) { settings.UserRateLimitPerMinute = requestsPerMinute }
+	return func(settings *config.Config, _ *app.Dependencies) {
+		settings.UserRateLimitPerMinute = requestsPerMinute
+	}
 }
 
 // serveRequest calls the handler without a connection, from the address 192.0.2.1.

@@ -3,8 +3,8 @@ package httpapi
 import (
 	"context"
 
-	"larum.app/server/internal/report"
 	"larum.app/server/internal/httpapi/routes"
+	"larum.app/server/internal/report"
 )
 
 type reportHandlers struct {

@@ -7,7 +7,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"larum.app/server/api"
 	"larum.app/server/internal/apptest"
 )
 
