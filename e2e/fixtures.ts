@@ -3,7 +3,13 @@ import { test as base, expect } from '@playwright/test';
 import type { SignUpRequest } from '@/models/api-schema';
 import type { StandInControls } from '@dev/stand-ins/controls';
 
-import { openApp, type OpenAppOptions, setControls } from './support/app-page';
+import {
+  openApp,
+  type OpenAppOptions,
+  scanQrCode,
+  setControls,
+  waitForPushToken,
+} from './support/app-page';
 import { captureScreen } from './support/capture-screen';
 import { ConsoleMonitor } from './support/console-monitor';
 import { TestAccount } from './support/test-account';
@@ -26,6 +32,10 @@ type Fixtures = {
   openApp: (options?: OpenAppOptions) => Promise<void>;
   /** Changes the stand-ins of the running app. */
   setControls: (controls: Partial<StandInControls>) => Promise<void>;
+  /** Waits for the scanner, then shows it a code. */
+  scanQrCode: (qrText: string) => Promise<void>;
+  /** Waits until the server can send pushes to the running app. */
+  waitForPushToken: () => Promise<void>;
   captureScreen: (name: string) => Promise<void>;
   consoleMonitor: ConsoleMonitor;
 };
@@ -38,16 +48,13 @@ export const test = base.extend<Fixtures>({
       accounts.push(account);
       return account;
     });
-    // Deletion stops the simulated devices. It is refused if the test deleted the account itself.
-    await Promise.allSettled(
-      accounts.map(({ sendRequest, password }) => sendRequest('DELETE', '/v1/me', { password })),
-    );
+    for (const account of accounts) await account.deleteIfPresent();
   },
   account: async ({ createAccount }, provide) => provide(await createAccount()),
   home: async ({ account }, provide) => provide(await account.createHome()),
 
   consoleMonitor: ({}, provide) => provide(new ConsoleMonitor()),
-  // Depends on `createAccount` so that the page closes before its user is deleted.
+  // Depends on `createAccount` so that the console is checked before the user is deleted.
   page: async ({ page, consoleMonitor, createAccount: _createAccount }, provide) => {
     consoleMonitor.watchPage(page);
     await provide(page);
@@ -55,6 +62,8 @@ export const test = base.extend<Fixtures>({
   },
   openApp: ({ page }, provide) => provide((options = {}) => openApp(page, options)),
   setControls: ({ page }, provide) => provide((controls) => setControls(page, controls)),
+  scanQrCode: ({ page }, provide) => provide((qrText) => scanQrCode(page, qrText)),
+  waitForPushToken: ({ page }, provide) => provide(() => waitForPushToken(page)),
   captureScreen: ({ page }, provide, testInfo) =>
     provide((name) => captureScreen(page, testInfo, name)),
 });

@@ -31,7 +31,7 @@ export function createControlRoutes(registry: DeviceRegistry, clock: Clock) {
 
   return new Hono()
     .get('/unpaired', ({ json }) =>
-      json({ items: registry.listUnpairedDevices().map(describeUnpairedDevice) }),
+      json({ items: registry.listOfferedDevices().map(describeUnpairedDevice) }),
     )
     .post('/unpaired', async ({ req, json }) => {
       const { model } = modelSchema.parse(await req.json());

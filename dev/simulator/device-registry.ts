@@ -11,6 +11,7 @@ import { SimulatedDevice } from './simulated-device';
 export class DeviceRegistry {
   private readonly devices = new Map<string, SimulatedDevice>();
   private readonly schedules = new Map<SimulatedDevice, AbortController>();
+  private readonly offeredDevices = new Map<DeviceModel, SimulatedDevice>();
 
   constructor(private readonly clock: Clock) {}
 
@@ -37,12 +38,12 @@ export class DeviceRegistry {
     return this.schedules.has(device);
   }
 
-  /** Has at least one device of every model. */
-  listUnpairedDevices() {
-    const unpairedDevices = [...this.devices.values()].filter((device) => !this.isPaired(device));
-    return deviceModelValues.flatMap((model) => {
-      const devicesOfModel = unpairedDevices.filter((device) => device.identity.model === model);
-      return devicesOfModel.length > 0 ? devicesOfModel : [this.createDevice(model)];
+  /** One unpaired device of every model. A device that has been paired is replaced by a new one. */
+  listOfferedDevices() {
+    return deviceModelValues.map((model) => {
+      const device = this.offeredDevices.get(model) ?? this.createDevice(model);
+      this.offeredDevices.set(model, device);
+      return device;
     });
   }
 
@@ -62,6 +63,7 @@ export class DeviceRegistry {
     await device.checkIn(pairingToken);
     if (this.isPaired(device)) return;
     const controller = new AbortController();
+    this.withdrawOffer(device);
     this.devices.set(device.identity.serial, device);
     this.schedules.set(device, controller);
     void runSchedule(device, controller.signal, (error) => this.handleError(device, error));
@@ -84,5 +86,11 @@ export class DeviceRegistry {
     this.schedules.get(device)?.abort();
     this.schedules.delete(device);
     this.devices.delete(device.identity.serial);
+    this.withdrawOffer(device);
+  }
+
+  private withdrawOffer(device: SimulatedDevice) {
+    const { model } = device.identity;
+    if (this.offeredDevices.get(model) === device) this.offeredDevices.delete(model);
   }
 }

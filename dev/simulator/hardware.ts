@@ -38,7 +38,7 @@ export const hardwareByModel: Record<DeviceModel, Hardware> = {
     isMainsPowered: true,
   },
   leakFreeze: {
-    label: 'Leak + freeze detector',
+    label: 'Leak + freeze',
     serialPrefix: 'LWF1',
     hazards: ['leak', 'freeze'],
     baseline: { tempC: 14, humidityPct: 55 },

@@ -1,8 +1,10 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import type { DeliveryChannels } from '@/models/api-schema';
 import { urls } from '@dev/scripts/addresses';
 import type { StandInControls } from '@dev/stand-ins/controls';
 
+import { createHttpClient } from './http-client';
 import { TestAccount } from './test-account';
 
 const SESSION_TOKEN_KEY = 'larum-dev-session-token';
@@ -39,5 +41,22 @@ export async function openApp(page: Page, { account, route = '/', controls = {} 
 
 export async function setControls(page: Page, controls: Partial<StandInControls>) {
   await page.waitForFunction(() => 'larumDev' in window);
-  await page.evaluate(`window.larumDev.setControls(${JSON.stringify(controls)})`);
+  await page.evaluate((values) => window.larumDev.setControls(values), controls);
+}
+
+export async function scanQrCode(page: Page, qrText: string) {
+  await page.waitForFunction(() => window.larumDev.scanQrCode !== undefined);
+  await page.evaluate((text) => window.larumDev.scanQrCode?.(text), qrText);
+}
+
+export async function waitForPushToken(page: Page) {
+  await expect
+    .poll(async () => {
+      const token = await page.evaluate((key) => localStorage.getItem(key), SESSION_TOKEN_KEY);
+      return (
+        token &&
+        createHttpClient(urls.server, token)<DeliveryChannels>('GET', '/v1/me/delivery-channels')
+      );
+    })
+    .toMatchObject({ hasPushToken: true });
 }

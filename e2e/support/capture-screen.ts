@@ -30,6 +30,7 @@ async function listSeriousViolations(page: Page) {
 export async function captureScreen(page: Page, testInfo: TestInfo, name: string) {
   const area = path.basename(testInfo.file).replace(/\..*/, '');
   const outputDirectory = path.join(PROJECT_ROOT, 'screenshots', area);
+  await page.evaluate(() => window.larumDev.hideSystemBanner());
   // The default viewport is last, so the test continues in it.
   for (const { width, height } of [SMALL_PHONE_VIEWPORT, PHONE_VIEWPORT]) {
     await page.setViewportSize({ width, height });

@@ -79,6 +79,13 @@ export class TestAccount {
   async registerPushToken() {
     await this.sendRequest('PUT', '/v1/me/push-token', { token: randomUUID(), platform: 'ios' });
   }
+
+  /** Also stops the simulated devices. Does nothing after a deletion or a password change. */
+  async deleteIfPresent() {
+    const { email, password } = this;
+    const account = await TestAccount.signIn(email, password).catch(() => undefined);
+    await account?.sendRequest('DELETE', '/v1/me', { password });
+  }
 }
 
 /** Every test shares the sample accounts. A test that changes data creates its own account. */

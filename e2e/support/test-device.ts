@@ -22,7 +22,7 @@ function updateSettings(serial: string, settings: Partial<DeviceSettings>) {
   return sendSimulatorRequest('PATCH', `/api/devices/${serial}`, settings);
 }
 
-/** Adds a device to the list of the stand-in scanner. No other test uses its serial. */
+/** Returns a device for `scanQrCode` or manual entry. No other test uses its serial. */
 export async function createUnpairedDevice(model: DeviceModel) {
   const device = await sendSimulatorRequest<UnpairedDevice>('POST', '/api/unpaired', { model });
   return {

@@ -36,9 +36,7 @@ export async function renderHomes(registry: DeviceRegistry) {
 
 export function renderUnpairedDevices(registry: DeviceRegistry) {
   return html`<h2>Unpaired devices <span class="caption">Scan one in Add Device</span></h2>
-    <div class="grid compact">
-      ${registry.listUnpairedDevices().map(renderUnpairedDeviceCard)}
-    </div>`;
+    <div class="grid compact">${registry.listOfferedDevices().map(renderUnpairedDeviceCard)}</div>`;
 }
 
 export async function renderServerControls({ offsetMs }: Clock) {

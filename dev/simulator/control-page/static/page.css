@@ -134,6 +134,7 @@ button {
 
 label {
   display: grid;
+  min-width: 0;
   gap: 2px;
 }
 button,
@@ -150,6 +151,9 @@ select {
 }
 button:hover {
   filter: brightness(1.25);
+}
+select {
+  min-width: 0;
 }
 input {
   width: 80px;
