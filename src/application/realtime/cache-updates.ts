@@ -12,7 +12,8 @@ function restartQueries(queryClient: QueryClient, filters: QueryFilters): void {
   void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
 }
 
-function updateCachedData<Data>(
+/** Changes cached data, if there is any, without letting an older response overwrite it. */
+export function updateCachedData<Data>(
   queryClient: QueryClient,
   queryKey: QueryKey,
   updateData: (data: Data) => Data,
