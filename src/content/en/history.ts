@@ -5,7 +5,7 @@ export const history = {
   export: 'Export alert history',
   empty: {
     title: 'No alerts recorded',
-    unfiltered: 'Alarms, warnings and tests will appear here.',
+    unfiltered: 'Every alarm, warning and test in this home will be listed here.',
     filtered: 'Nothing matches these filters.',
     clearFilters: 'Show all alerts',
     checkReadiness: 'Check alert readiness',
@@ -112,7 +112,7 @@ export const history = {
     reasons: {
       escalation: 'no response yet',
       realarm: 'sounding again',
-      ended: 'told it had ended',
+      ended: 'follow-up',
     },
   },
 } as const;

@@ -16,7 +16,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
             {index < steps.length - 1 && <View style={styles.connector} />}
           </View>
           <View style={[styles.content, !isStacked && styles.sideBySide]}>
-            <View style={styles.text}>
+            <View style={!isStacked && styles.text}>
               <Text variant="label">{title}</Text>
               {detail !== undefined && <Text variant="caption">{detail}</Text>}
             </View>
@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   connector: { flexGrow: 1, width: 2, minHeight: spacing.lg, backgroundColor: colors.barBorder },
   content: { flex: 1, minHeight: sizes.iconDisc, marginBottom: spacing.lg },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1 },
 });
