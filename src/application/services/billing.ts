@@ -26,6 +26,10 @@ export interface Billing {
   buyPlan(): Promise<Purchase>;
   /** Resolves to undefined if the store account has no purchase. */
   restorePurchase(): Promise<Purchase | undefined>;
-  /** The store's view of the subscription. Only the server's verification unlocks features. */
+  /**
+   * The store's view of the subscription, without any prompt. It must include a purchase from the
+   * moment that it is paid, because the app resubmits from here a receipt that the server lacks.
+   * Only the server's verification unlocks features.
+   */
   getStatus(): Promise<{ purchase?: Purchase; willRenew: boolean }>;
 }

@@ -38,8 +38,8 @@ export const measures = {
   bandAdvice: {
     tvocPpb: {
       good: 'The air is clean. Nothing to do.',
-      moderate: 'Open a window for ten minutes, and run the range hood when you cook.',
-      poor: 'Open windows now, and put away sprays, paint or candles.',
+      moderate: 'Fumes are building up. Open a window for ten minutes.',
+      poor: 'Fumes are high. Open windows now, and put away sprays, paint or candles.',
     },
     co2eqPpm: {
       good: 'There’s enough fresh air. Nothing to do.',

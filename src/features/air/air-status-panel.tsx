@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+
+import { useLatestReading } from '@/application/queries/device-queries';
+import { useAirConfidence } from '@/application/use-air-confidence';
+import { useNow } from '@/application/use-now';
+import { useTemperatureUnit } from '@/application/use-temperature-unit';
+import { Button, getPanelAccent, Icon, StatusPanel } from '@/design-system';
+import type { Device } from '@/models';
+
+import { getAirSummary } from './air-summary-view-model';
+import { useCoDetection } from './use-co-detection';
+
+export function AirStatusPanel({ device }: { device: Device }) {
+  const now = useNow();
+  const unit = useTemperatureUnit();
+  const reading = useLatestReading(device);
+  const coDetection = useCoDetection(device.homeId, now);
+  const { freshness, openHazard } = useAirConfidence(device.homeId);
+  const { icon, action, ...summary } = getAirSummary(
+    { reading, freshness, openHazard, coDetection, unit },
+    now,
+  );
+
+  return (
+    <StatusPanel
+      {...summary}
+      graphic={<Icon icon={icon} size={56} color={getPanelAccent(summary.tone)} />}
+      footer={
+        action && (
+          <Button
+            size="compact"
+            variant="inverse"
+            tone={summary.tone}
+            label={action.label}
+            onPress={() => router.push(action.href)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,169 @@
+import { isAfter } from 'date-fns/isAfter';
+import type { Href } from 'expo-router';
+import { t } from 'i18next';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Wind from 'lucide-react-native/icons/wind';
+
+import type { OpenHazard } from '@/application/use-air-confidence';
+import type { Freshness } from '@/application/use-freshness';
+import { bandTones, coBandTones } from '@/components/band-tones';
+import { eventAppearances } from '@/components/event-appearance';
+import { formatMeasure } from '@/content/format-measure';
+import { formatAge } from '@/content/format-time';
+import type { IconComponent, Tone } from '@/design-system';
+import type { CoBand, Device, Reading } from '@/models';
+import type { TemperatureUnit } from '@/store/preferences-store';
+
+export interface CoDetection {
+  deviceId: string;
+  room: string;
+  coPpm: number;
+  coBand: Exclude<CoBand, 'none'>;
+  at: string;
+}
+
+export interface AirSummaryInput {
+  /** The latest reading of the displayed room. */
+  reading?: Reading;
+  freshness: Freshness;
+  openHazard?: OpenHazard;
+  coDetection?: CoDetection;
+  unit: TemperatureUnit;
+}
+
+interface AirSummaryView {
+  tone: Tone;
+  icon: IconComponent;
+  eyebrow: string;
+  title: string;
+  detail: string;
+  action?: { label: string; href: Href };
+}
+
+/** The highest current CO level above 0 among `devices`. */
+export function findCoDetection(
+  devices: Pick<Device, 'room' | 'latestReading'>[],
+  now: Date,
+): CoDetection | undefined {
+  const detections = devices.flatMap(({ room, latestReading }) => {
+    if (!latestReading || isAfter(now, latestReading.staleAt)) return [];
+    const { deviceId, coPpm = 0, coBand = 'none', at } = latestReading;
+    return coBand === 'none' ? [] : [{ deviceId, room, coPpm, coBand, at }];
+  });
+  return detections.sort((first, second) => second.coPpm - first.coPpm)[0];
+}
+
+function describeAge(key: 'updated' | 'lastReading', at: string, now: Date): string {
+  return t(`air.summary.${key}`, { age: formatAge(at, now).toLowerCase() });
+}
+
+function describeHazard({ hazard, room, eventId }: OpenHazard): AirSummaryView {
+  return {
+    tone: 'danger',
+    icon: eventAppearances[hazard].icon,
+    eyebrow: t('air.summary.hazard.eyebrow'),
+    title: t(`common.hazards.${hazard}`),
+    detail: t('air.summary.hazard.detail', { room }),
+    action: eventId
+      ? { label: t('air.summary.hazard.action'), href: `/alarm/${eventId}` }
+      : undefined,
+  };
+}
+
+function describeCo(
+  { deviceId, room, coPpm, coBand, at }: CoDetection,
+  unit: TemperatureUnit,
+  now: Date,
+): AirSummaryView {
+  return {
+    tone: coBandTones[coBand],
+    icon: eventAppearances.co.icon,
+    eyebrow: describeAge('updated', at, now),
+    title: t('common.hazards.co'),
+    detail: t(`air.summary.co.${coBand}`, { level: formatMeasure('coPpm', coPpm, unit), room }),
+    action: { label: t('air.summary.openDevice'), href: `/devices/${deviceId}` },
+  };
+}
+
+const unratedIcons = {
+  stale: Clock,
+  unrated: Hourglass,
+  checking: Hourglass,
+  unreachable: CloudOff,
+};
+
+function describeUnrated(
+  reason: keyof typeof unratedIcons,
+  { at }: Reading,
+  now: Date,
+): AirSummaryView {
+  return {
+    ...t(`air.summary.${reason}`, { returnObjects: true }),
+    tone: 'neutral',
+    icon: unratedIcons[reason],
+    eyebrow: describeAge('lastReading', at, now),
+  };
+}
+
+function describeReading(reading: Reading, freshness: Freshness, now: Date): AirSummaryView {
+  const { deviceId, airBand, worstMeasure, tvocBand, co2eqBand } = reading;
+
+  if (isAfter(now, reading.staleAt)) {
+    return {
+      ...describeUnrated(freshness === 'current' ? 'stale' : freshness, reading, now),
+      action:
+        freshness === 'current'
+          ? { label: t('air.summary.openDevice'), href: `/devices/${deviceId}` }
+          : undefined,
+    };
+  }
+  // The absence of CO alone does not make air good.
+  if (!airBand || (!tvocBand && !co2eqBand)) return describeUnrated('unrated', reading, now);
+  if (airBand === 'good' && freshness !== 'current')
+    return describeUnrated(freshness, reading, now);
+
+  const gas = worstMeasure === 'co2eqPpm' ? worstMeasure : 'tvocPpb';
+  return {
+    tone: bandTones[airBand],
+    icon: airBand === 'good' ? Leaf : Wind,
+    eyebrow: describeAge('updated', reading.at, now),
+    title: t(`air.summary.titles.${airBand}`),
+    detail: airBand === 'good' ? t('air.summary.good') : t(`measures.bandAdvice.${gas}.${airBand}`),
+  };
+}
+
+/** The rating of a room's air. An alarm, or CO in any room, takes precedence over it. */
+export function getAirSummary(
+  { reading, freshness, openHazard, coDetection, unit }: AirSummaryInput,
+  now: Date,
+): AirSummaryView {
+  // A water alarm must not hide a CO level.
+  const isWaterHazard = openHazard?.hazard === 'leak' || openHazard?.hazard === 'freeze';
+  if (coDetection && (!openHazard || isWaterHazard)) return describeCo(coDetection, unit, now);
+  if (openHazard) return describeHazard(openHazard);
+  if (reading) return describeReading(reading, freshness, now);
+  return {
+    ...t('air.summary.noReading', { returnObjects: true }),
+    tone: 'neutral',
+    icon: Hourglass,
+  };
+}
+
+interface RoomRatingInput extends Pick<AirSummaryInput, 'reading' | 'freshness' | 'unit'> {
+  room: string;
+  canSayGood: boolean;
+}
+
+/** The short rating of one room in a list of rooms, from its own reading. */
+export function getRoomRating(
+  { room, canSayGood, ...input }: RoomRatingInput,
+  now: Date,
+): Pick<AirSummaryView, 'tone' | 'icon' | 'title'> {
+  const coDetection = findCoDetection([{ room, latestReading: input.reading }], now);
+  const summary = getAirSummary({ ...input, coDetection }, now);
+  if (summary.tone !== 'good' || canSayGood) return summary;
+  return { tone: 'neutral', icon: Wind, title: t('air.rooms.alarm') };
+}

@@ -1,0 +1,123 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useLatestReading } from '@/application/queries/device-queries';
+import { useAirConfidence } from '@/application/use-air-confidence';
+import { useNow } from '@/application/use-now';
+import { useTemperatureUnit } from '@/application/use-temperature-unit';
+import { DeviceIllustration } from '@/components/illustrations/device-illustration';
+import { joinDetails } from '@/content/format-text';
+import {
+  Card,
+  ChoiceRow,
+  Icon,
+  IconDisc,
+  List,
+  ListRow,
+  Section,
+  SegmentedControl,
+  Sheet,
+  sizes,
+} from '@/design-system';
+import type { Device } from '@/models';
+
+import { getRoomRating } from './air-summary-view-model';
+
+// Beyond these, the tabs overflow a small phone and the selected one can be out of view.
+const MAX_TAB_COUNT = 3;
+const MAX_TOTAL_LABEL_LENGTH = 30;
+
+interface RoomSelectorProps {
+  devices: Device[];
+  selectedDevice: Device;
+  onSelect: (deviceId: string) => void;
+}
+
+/** The room, and the name of the device too if the room has several. */
+function getRoomLabel(device: Device, devices: Device[]): string {
+  const isRoomShared = devices.some(({ id, room }) => id !== device.id && room === device.room);
+  return joinDetails(device.room, isRoomShared && device.name);
+}
+
+interface RoomChoiceProps {
+  device: Device;
+  title: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function RoomChoice({ device, ...rowProps }: RoomChoiceProps) {
+  const reading = useLatestReading(device);
+  const { freshness, canSayGood } = useAirConfidence(device.homeId);
+  const unit = useTemperatureUnit();
+  const { icon, tone, title } = getRoomRating(
+    { room: device.room, reading, freshness, canSayGood, unit },
+    useNow(),
+  );
+
+  return (
+    <ChoiceRow {...rowProps} subtitle={title} leading={<IconDisc icon={icon} tone={tone} />} />
+  );
+}
+
+function RoomPicker({ devices, selectedDevice, onSelect }: RoomSelectorProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Card holdsRow>
+        <ListRow
+          title={getRoomLabel(selectedDevice, devices)}
+          subtitle={t('air.rooms.compare', { count: devices.length })}
+          leading={
+            <DeviceIllustration model={selectedDevice.model} size={sizes.iconDisc} tone="info" />
+          }
+          trailing={<Icon icon={ChevronDown} />}
+          hasChevron={false}
+          onPress={() => setIsOpen(true)}
+        />
+      </Card>
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('air.rooms.title')}
+        closeLabel={t('common.close')}
+      >
+        <List>
+          {devices.map((device) => (
+            <RoomChoice
+              key={device.id}
+              device={device}
+              title={getRoomLabel(device, devices)}
+              isSelected={device.id === selectedDevice.id}
+              onPress={() => {
+                setIsOpen(false);
+                onSelect(device.id);
+              }}
+            />
+          ))}
+        </List>
+      </Sheet>
+    </>
+  );
+}
+
+/** Tabs for a few rooms; for more, a sheet that rates them all. */
+export function RoomSelector(props: RoomSelectorProps) {
+  const { devices, selectedDevice, onSelect } = props;
+  if (devices.length === 1) return <Section level="group" title={selectedDevice.room} />;
+
+  const options = devices.map((device) => ({
+    value: device.id,
+    label: getRoomLabel(device, devices),
+  }));
+  const totalLabelLength = options.reduce((total, { label }) => total + label.length, 0);
+  if (options.length > MAX_TAB_COUNT || totalLabelLength > MAX_TOTAL_LABEL_LENGTH)
+    return <RoomPicker {...props} />;
+
+  return (
+    <SegmentedControl options={options} selectedValue={selectedDevice.id} onSelect={onSelect} />
+  );
+}
