@@ -85,6 +85,9 @@ func convertRequestError(err error) error {
 	if formatError, ok := errors.AsType[*routes.InvalidParamFormatError](err); ok {
 		field = formatError.ParamName
 	}
+	if typeError, ok := errors.AsType[*json.UnmarshalTypeError](err); ok {
+		field = typeError.Field
+	}
 	if field == "" {
 		return apperror.New(code, "the request body is not a JSON object with Content-Type application/json")
 	}

@@ -6,9 +6,7 @@ import (
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
-	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
-	"github.com/go-chi/chi/v5"
 	"github.com/google/uuid"
 
 	"larum.app/server/api"
@@ -107,18 +105,6 @@ func getBearerToken(r *http.Request) (string, error) {
 		return "", apperror.New(api.ErrorCodeUnauthenticated, "the Authorization header has no bearer token")
 	}
 	return token, nil
-}
-
-func validateRequest(r *http.Request, route *routers.Route) error {
-	urlParams := chi.RouteContext(r.Context()).URLParams
-	pathParams := make(map[string]string, len(urlParams.Keys))
-	for index, key := range urlParams.Keys {
-		pathParams[key] = urlParams.Values[index]
-	}
-	return openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
-		Request: r, PathParams: pathParams, Route: route,
-		Options: &openapi3filter.Options{AuthenticationFunc: openapi3filter.NoopAuthenticationFunc},
-	})
 }
 
 // getCaller returns the caller of an operation that requires a session token.

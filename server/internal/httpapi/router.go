@@ -81,7 +81,8 @@ func NewHandler(
 	router.MethodNotAllowed(refuseRoute)
 	router.Handle("/socket.io/", services.AlarmPath.Socket)
 
-	server := routes.NewStrictHandlerWithOptions(newHandlers(services), nil, routes.StrictHTTPServerOptions{
+	validators := []routes.StrictMiddlewareFunc{validateDeviceMessages}
+	server := routes.NewStrictHandlerWithOptions(newHandlers(services), validators, routes.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  responder.writeRequestError,
 		ResponseErrorHandlerFunc: responder.writeError,
 	})
