@@ -69,7 +69,7 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err != nil {
 		return nil, err
 	}
-	jobLockPool, err := postgres.ClonePool(ctx, pool, maxRunningJobCount)
+	jobLockPool, err := postgres.ClonePool(pool, maxRunningJobCount, nil)
 	if err != nil {
 		pool.Close()
 		return nil, err

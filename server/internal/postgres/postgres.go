@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"maps"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -20,6 +21,15 @@ import (
 
 const uniqueViolationCode = "23505"
 
+// keepaliveSettings make PostgreSQL release the locks of an instance whose host vanished within 25 s.
+// The default of two hours would block its devices and its jobs on every other instance.
+var keepaliveSettings = map[string]string{
+	"tcp_keepalives_idle":     "10",
+	"tcp_keepalives_interval": "5",
+	"tcp_keepalives_count":    "3",
+	"tcp_user_timeout":        "25000",
+}
+
 // DB is a pool or a transaction.
 type DB interface {
 	Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error)
@@ -34,6 +44,7 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*p
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	config.MaxConns = maxConnections
+	maps.Copy(config.ConnConfig.RuntimeParams, keepaliveSettings)
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name:  "timestamptz",
@@ -54,11 +65,12 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*p
 	return pool, nil
 }
 
-// ClonePool returns a separate pool with the settings of pool. It connects on first use.
-func ClonePool(ctx context.Context, pool *pgxpool.Pool, maxConnections int32) (*pgxpool.Pool, error) {
+// ClonePool returns a separate pool like pool, with additional sessionSettings. It connects on first use.
+func ClonePool(pool *pgxpool.Pool, maxConnections int32, sessionSettings map[string]string) (*pgxpool.Pool, error) {
 	config := pool.Config()
 	config.MaxConns = maxConnections
-	return pgxpool.NewWithConfig(ctx, config)
+	maps.Copy(config.ConnConfig.RuntimeParams, sessionSettings)
+	return pgxpool.NewWithConfig(context.Background(), config)
 }
 
 // Migrate applies the pending migrations. An advisory lock serializes instances that start together.
