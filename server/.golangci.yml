@@ -34,17 +34,37 @@ linters:
     depguard:
       rules:
         release:
-          files: ['$all', '!$test', '!**/server/dev/**', '!**/apptest/**', '!**/postgrestest/**']
+          files:
+            [
+              '$all',
+              '!$test',
+              '!**/server/{dev,benchmark}/**',
+              '!**/apptest/**',
+              '!**/postgrestest/**',
+            ]
           deny:
             - { pkg: larum.app/server/dev, desc: the release must build without dev }
             - { pkg: larum.app/server/internal/apptest, desc: the release holds no fakes }
         domain:
-          files: ['**/server/internal/**', '!$test', '!**/internal/{app,apptest,httpapi,realtime}/**']
+          files:
+            ['**/server/internal/**', '!$test', '!**/internal/{app,apptest,httpapi,realtime}/**']
           deny:
-            - { pkg: larum.app/server/internal/httpapi, desc: a domain package imports no transport }
-            - { pkg: larum.app/server/internal/realtime, desc: a domain package imports no transport }
-            - { pkg: larum.app/server/internal/socketio, desc: a domain package imports no transport }
-            - { pkg: larum.app/server/internal/jobs, desc: a domain package does not schedule itself }
+            - {
+                pkg: larum.app/server/internal/httpapi,
+                desc: a domain package imports no transport,
+              }
+            - {
+                pkg: larum.app/server/internal/realtime,
+                desc: a domain package imports no transport,
+              }
+            - {
+                pkg: larum.app/server/internal/socketio,
+                desc: a domain package imports no transport,
+              }
+            - {
+                pkg: larum.app/server/internal/jobs,
+                desc: a domain package does not schedule itself,
+              }
         socketio:
           files: ['**/internal/socketio/**', '!$test']
           deny:

@@ -48,9 +48,17 @@ overrides:
   go:
     overrides:
       - { db_type: uuid, go_type: github.com/google/uuid.UUID }
-      - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+      - {
+          db_type: uuid,
+          nullable: true,
+          go_type: { import: github.com/google/uuid, type: UUID, pointer: true },
+        }
       - { db_type: timestamptz, go_type: time.Time }
-      - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+      - {
+          db_type: timestamptz,
+          nullable: true,
+          go_type: { import: time, type: Time, pointer: true },
+        }
       - { db_type: date, go_type: time.Time }
       - { db_type: date, nullable: true, go_type: { import: time, type: Time, pointer: true } }
       - { db_type: pg_catalog.int4, go_type: { type: int } }
@@ -58,20 +66,47 @@ overrides:
       - { column: memberships.role, go_type: larum.app/server/api.Role }
       - { column: weekly_reports.band, go_type: larum.app/server/api.AirBand }
       - { column: weekly_reports.metrics, go_type: larum.app/server/api.ReportMetrics }
-      - { column: weekly_reports.days, go_type: { import: larum.app/server/api, type: ReportDay, slice: true } }
-      - { column: weekly_reports.observations, go_type: { import: larum.app/server/api, type: Observation, slice: true } }
-      - { column: contacts.hazards, go_type: { import: larum.app/server/api, type: Hazard, slice: true } }
+      - {
+          column: weekly_reports.days,
+          go_type: { import: larum.app/server/api, type: ReportDay, slice: true },
+        }
+      - {
+          column: weekly_reports.observations,
+          go_type: { import: larum.app/server/api, type: Observation, slice: true },
+        }
+      - {
+          column: contacts.hazards,
+          go_type: { import: larum.app/server/api, type: Hazard, slice: true },
+        }
       - { column: devices.model, go_type: larum.app/server/api.DeviceModel }
       - { column: events.type, go_type: larum.app/server/api.EventType }
-      - { column: events.test_result, go_type: { import: larum.app/server/api, type: TestResult, pointer: true } }
+      - {
+          column: events.test_result,
+          go_type: { import: larum.app/server/api, type: TestResult, pointer: true },
+        }
       - { column: commands.type, go_type: larum.app/server/api.CommandType }
       - { column: deliveries.channel, go_type: larum.app/server/api.DeliveryChannel }
       - { column: deliveries.status, go_type: larum.app/server/api.DeliveryStatus }
       - { column: push_tokens.platform, go_type: larum.app/server/api.Platform }
       - { column: timeline_entries.kind, go_type: larum.app/server/api.TimelineEntryKind }
-      - { column: devices.last_test_result, go_type: { import: larum.app/server/api, type: TestResult, pointer: true } }
-      - { column: commands.reason, go_type: { import: larum.app/server/api, type: ErrorCode, pointer: true } }
+      - {
+          column: devices.last_test_result,
+          go_type: { import: larum.app/server/api, type: TestResult, pointer: true },
+        }
+      - {
+          column: commands.reason,
+          go_type: { import: larum.app/server/api, type: ErrorCode, pointer: true },
+        }
       - { column: deliveries.urgency, go_type: larum.app/server/api.Urgency }
-      - { column: deliveries.reason, go_type: { import: larum.app/server/api, type: NotificationReason, pointer: true } }
-      - { column: deliveries.push_data, go_type: { import: larum.app/server/api, type: PushData, pointer: true } }
-      - { column: devices.*_streak, go_type: { import: larum.app/server/internal/episode, type: Streak, pointer: true } }
+      - {
+          column: deliveries.reason,
+          go_type: { import: larum.app/server/api, type: NotificationReason, pointer: true },
+        }
+      - {
+          column: deliveries.push_data,
+          go_type: { import: larum.app/server/api, type: PushData, pointer: true },
+        }
+      - {
+          column: devices.*_streak,
+          go_type: { import: larum.app/server/internal/episode, type: Streak, pointer: true },
+        }

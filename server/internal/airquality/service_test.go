@@ -77,9 +77,9 @@ func TestCOPeakIncludesLevelOfAlarm(t *testing.T) {
 
 func TestThreeDampDaysFromDeviceGiveHighestMoldRisk(t *testing.T) {
 	home := startSubscribedHousehold(t)
-	for age := range time.Duration(72) {
+	for age := time.Duration(0); age < 3*day; age += time.Hour {
 		payload := api.ReadingPayload{TempC: new(float32(22)), HumidityPct: new(float32(75))}
-		home.Device.SendReading(t, apptest.StartTime.Add(-age*time.Hour), payload)
+		home.Device.SendReading(t, apptest.StartTime.Add(-age), payload)
 	}
 
 	actual := getAnalysis(t, home)

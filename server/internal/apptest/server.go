@@ -108,8 +108,8 @@ func (s *Server) StartInstance(tb testing.TB, options ...Option) *Server {
 	instance.Stop = sync.OnceFunc(func() {
 		instance.httpClient.CloseIdleConnections()
 		cancel()
+		defer instance.App.Close()
 		assert.NoError(tb, <-serveResult)
-		instance.App.Close()
 	})
 	tb.Cleanup(instance.Stop)
 

@@ -75,6 +75,7 @@ func TestClipURLExpiresAfterTenMinutes(t *testing.T) {
 
 func TestEventWithoutClipIsNotFound(t *testing.T) {
 	f := newFixture(t)
+	f.Clock.Advance(time.Minute)
 	event := f.RaiseAlarm(t, api.HazardSmoke)
 
 	f.Owner.Get(t, apptest.BuildEventPath(event.ID, "/clip")).RequireRefusal(t, api.ErrorCodeNotFound)

@@ -10,10 +10,10 @@ import (
 )
 
 // insertPeaks adds one high TVOC reading on each day from monday, during the given hour.
-func (f fixture) insertPeaks(t *testing.T, monday time.Time, hoursOfDay ...time.Duration) {
+func (f fixture) insertPeaks(t *testing.T, monday time.Time, hoursOfDay ...int) {
 	t.Helper()
 	for dayIndex, hourOfDay := range hoursOfDay {
-		f.insertHours(t, monday.AddDate(0, 0, dayIndex).Add(hourOfDay*time.Hour+time.Minute), 1, newAir(22, 45, 700))
+		f.insertHours(t, monday.AddDate(0, 0, dayIndex).Add(time.Duration(hourOfDay)*time.Hour+time.Minute), 1, newAir(22, 45, 700))
 	}
 }
 
