@@ -21,7 +21,11 @@ async function pollCommandResult(api: Api, command: Command): Promise<Acknowledg
   while (!result && Date.now() < deadline) {
     await new Promise((resolve) => setTimeout(resolve, COMMAND_POLL_INTERVAL_MS));
     const path = { commandId: command.id };
-    ({ result } = await api.sendRequest('GET /v1/commands/{commandId}', { path }));
+    // A failed poll says nothing about the command, so polling continues.
+    const polled = await api
+      .sendRequest('GET /v1/commands/{commandId}', { path })
+      .catch(() => command);
+    result = polled.result;
   }
   return result ?? notConfirmed;
 }
