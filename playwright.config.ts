@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 // Must precede the imports from dev/, which read the port that it selects.
-import { isAttached } from './e2e/support/select-stack';
+import './e2e/support/select-base-port';
 
 import { urls } from './dev/scripts/addresses';
 import { SERVER_COMMAND, SIMULATOR_COMMAND } from './dev/scripts/commands';
@@ -10,6 +10,9 @@ import { PHONE_VIEWPORT, TIMEZONE } from './e2e/support/phone';
 
 // A cold Go build or web export on two busy cores.
 const STARTUP_TIMEOUT_MS = 15 * 60_000;
+
+/** Whether the tests use the running `npm run dev` instead of starting a stack. */
+const isAttached = Boolean(process.env.LARUM_E2E_ATTACH);
 
 const servers = [
   {

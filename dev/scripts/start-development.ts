@@ -4,10 +4,10 @@ import { parseArgs } from 'node:util';
 import { concurrently } from 'concurrently';
 import { toString as renderQrCode } from 'qrcode';
 
-import { accounts, password } from '../sample-data/sample-data.json';
 import { ports, urls } from './addresses';
 import { EXPO_ENVIRONMENT, PROJECT_ROOT, SERVER_COMMAND, SIMULATOR_COMMAND } from './commands';
 import { waitForUrl } from './wait-for-url';
+import { accounts, password } from '../sample-data/sample-data.json';
 
 function getLanHost() {
   // Expo's own variable for choosing among several network interfaces.

@@ -2,8 +2,8 @@ import { create } from 'axios';
 
 import type { DeliveryChannel, DeviceIdentity, PushData, Urgency } from '@/models/api-schema';
 
-import { urls } from '../scripts/addresses';
 import type { Measurements } from './hardware';
+import { urls } from '../scripts/addresses';
 
 export type PairedDevice = DeviceIdentity & {
   name: string;

@@ -16,9 +16,9 @@ export async function runSchedule(
   onError: ErrorHandler,
 ) {
   const timers = [
-    setInterval(() => device.sendHeartbeat().catch(onError), HEARTBEAT_INTERVAL_MS),
-    setInterval(() => device.sendReading().catch(onError), READING_INTERVAL_MS),
-    setInterval(() => device.repeatAlarms().catch(onError), ALARM_INTERVAL_MS),
+    setInterval(() => void device.sendHeartbeat().catch(onError), HEARTBEAT_INTERVAL_MS),
+    setInterval(() => void device.sendReading().catch(onError), READING_INTERVAL_MS),
+    setInterval(() => void device.repeatAlarms().catch(onError), ALARM_INTERVAL_MS),
   ];
   await answerCommands(device, signal, onError);
   timers.forEach(clearInterval);

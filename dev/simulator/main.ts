@@ -7,13 +7,13 @@ import { cors } from 'hono/cors';
 import { HTTPException } from 'hono/http-exception';
 import { z } from 'zod';
 
-import { LOOPBACK_HOST, ports, urls } from '../scripts/addresses';
-import { waitForUrl } from '../scripts/wait-for-url';
 import { Clock } from './clock';
 import { createPageRoutes } from './control-page/page-routes';
 import { createControlRoutes } from './control-routes';
 import { DeviceRegistry } from './device-registry';
 import { createHotspotRoutes } from './hotspot-routes';
+import { LOOPBACK_HOST, ports, urls } from '../scripts/addresses';
+import { waitForUrl } from '../scripts/wait-for-url';
 
 const handleError: ErrorHandler = (error, { text }) => {
   if (error instanceof HTTPException) return error.getResponse();

@@ -39,6 +39,16 @@ func (d database) formatURL() string {
 	return d.serverURL.String()
 }
 
+// formatPoolURL makes pools close idle connections early, so that several stacks fit the connection
+// limit of one PostgreSQL server.
+func (d database) formatPoolURL() string {
+	query := d.serverURL.Query()
+	query.Set("pool_max_conn_idle_time", "5s")
+	query.Set("pool_health_check_period", "2s")
+	d.serverURL.RawQuery = query.Encode()
+	return d.formatURL()
+}
+
 func (d database) createIfMissing(ctx context.Context) error {
 	err := d.executeStatement(ctx, "SELECT")
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && pgError.Code == missingDatabaseCode {

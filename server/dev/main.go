@@ -71,6 +71,6 @@ func run(ctx context.Context, options options) (err error) {
 	if err := database.createIfMissing(ctx); err != nil {
 		return err
 	}
-	server := devServer{databaseURL: database.formatURL(), publicURL: "http://" + net.JoinHostPort(publicHost, options.port)}
+	server := devServer{databaseURL: database.formatPoolURL(), publicURL: "http://" + net.JoinHostPort(publicHost, options.port)}
 	return server.run(ctx, data, listener)
 }
