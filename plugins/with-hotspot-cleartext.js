@@ -1,4 +1,3 @@
-const fs = require('node:fs/promises');
 const path = require('node:path');
 
 const { AndroidConfig, withAndroidManifest, withDangerousMod, XML } = require('expo/config-plugins');
@@ -25,7 +24,6 @@ function buildPolicies(host) {
 async function writePolicies(androidRoot, host) {
   for (const [sourceSet, policy] of Object.entries(buildPolicies(host))) {
     const directory = path.join(androidRoot, 'app', 'src', sourceSet, 'res', 'xml');
-    await fs.mkdir(directory, { recursive: true });
     await XML.writeXMLAsync({
       path: path.join(directory, `${RESOURCE_NAME}.xml`),
       xml: { 'network-security-config': policy },

@@ -1,6 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Unplug from 'lucide-react-native/icons/unplug';
-import { Fragment, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceQuery } from '@/application/queries/device-queries';
@@ -48,15 +48,16 @@ const skeleton = (
   </>
 );
 
-/** Loads the device of the route's `deviceId` parameter. `children` renders the whole screen. */
-export function DeviceRoute({ isOwnerOnly = false, children }: DeviceRouteProps) {
-  const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
+function DeviceLoader({ deviceId, isOwnerOnly, children }: DeviceRouteProps & { deviceId: string }) {
   const deviceQuery = useDeviceQuery(deviceId);
   const freshness = useFreshness(deviceQuery);
   const device = deviceQuery.data;
   const role = useHomesQuery().data?.find(({ id }) => id === device?.homeId)?.role;
+  // Kept in state, because each poll of a query without data resets its error.
+  const [isRemoved, setIsRemoved] = useState(false);
+  if (!isRemoved && hasErrorCode(deviceQuery.error, 'notFound')) setIsRemoved(true);
 
-  if (hasErrorCode(deviceQuery.error, 'notFound')) return <RemovedDevice />;
+  if (isRemoved) return <RemovedDevice />;
   if (isOwnerOnly && role === 'member') return <Redirect href={`/devices/${deviceId}`} />;
   if (!device) {
     return (
@@ -68,7 +69,11 @@ export function DeviceRoute({ isOwnerOnly = false, children }: DeviceRouteProps)
     );
   }
 
-  return (
-    <Fragment key={deviceId}>{children({ device, isOwner: role === 'owner', freshness })}</Fragment>
-  );
+  return children({ device, isOwner: role === 'owner', freshness });
+}
+
+/** Loads the device of the route's `deviceId` parameter. `children` renders the whole screen. */
+export function DeviceRoute(props: DeviceRouteProps) {
+  const { deviceId } = useLocalSearchParams<{ deviceId: string }>();
+  return <DeviceLoader key={deviceId} deviceId={deviceId} {...props} />;
 }

@@ -23,7 +23,7 @@ export function RingHeader({ segmentColors, title, message, children }: RingHead
       <SegmentRing segmentColors={segmentColors} size={size}>
         {children}
       </SegmentRing>
-      <Text role="heading" aria-live="polite" variant="title" align="center" style={styles.title}>
+      <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
       <Text align="center">{message}</Text>

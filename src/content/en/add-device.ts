@@ -96,7 +96,8 @@ export const addDevice = {
     cancelDialog: {
       title: 'Cancel this setup?',
       message: 'The device won’t be added, so its alarms won’t reach your phone.',
-      keep: 'Keep setting up',
+      confirmLabel: 'Yes, cancel it',
+      cancelLabel: 'Keep setting up',
     },
   },
   failureActions: {

@@ -81,12 +81,9 @@ function AddDeviceFlow() {
     <>
       <CurrentStep controller={controller} />
       <ConfirmDialog
+        {...t('addDevice.connection.cancelDialog', { returnObjects: true })}
         isDestructive
         isOpen={controller.isCancelDialogOpen}
-        title={t('addDevice.connection.cancelDialog.title')}
-        message={t('addDevice.connection.cancelDialog.message')}
-        confirmLabel={t('addDevice.connection.cancel')}
-        cancelLabel={t('addDevice.connection.cancelDialog.keep')}
         onConfirm={controller.confirmCancellation}
         onCancel={controller.dismissCancellation}
       />

@@ -8,10 +8,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { getErrorMessage } from '@/application/error-message';
 import { useServices } from '@/application/services';
+import { useAnnouncement } from '@/application/use-announcement';
 import { NumberedSteps } from '@/components/numbered-steps';
 import { RingHeader } from '@/components/ring-header';
 import { Button, Card, Icon, IconButton, tones, type IconComponent } from '@/design-system';
@@ -58,10 +58,10 @@ function FailedConnection(props: ConnectionStepProps & { failure: ConnectionFail
     openSettings: () => void phone.openSettings(),
   };
 
+  useAnnouncement(title);
   useEffect(() => {
     phone.playHaptic('error');
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [phone, title]);
+  }, [phone]);
 
   return (
     <StepScreen

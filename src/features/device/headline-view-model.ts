@@ -1,0 +1,47 @@
+import { t } from 'i18next';
+
+import type { Freshness } from '@/application/use-freshness';
+import { getDeviceStatus } from '@/components/device-status';
+import { joinDetails } from '@/content/format-text';
+import { formatAge, formatTimeOrDate } from '@/content/format-time';
+import type { Device, ProblemKind, Reading } from '@/models';
+
+export function hasProblem(device: Device, ...kinds: ProblemKind[]): boolean {
+  return device.problems.some(({ kind }) => kinds.includes(kind));
+}
+
+/** Whether the absence of an alarm from this device proves nothing. */
+export function isUnreliable(device: Device): boolean {
+  return hasProblem(device, 'fault', 'testFailed', 'testNotConfirmed', 'endOfLife');
+}
+
+/** The verdict for a device that is not alarming. It rules hazards out only on current data. */
+export function getHeadline(
+  device: Device,
+  reading: Reading | undefined,
+  freshness: Freshness,
+): string {
+  if (hasProblem(device, 'awaitingClear')) return t('device.headlines.notClear');
+  if (hasProblem(device, 'coElevated')) return t('device.headlines.coDetected');
+  if (isUnreliable(device)) return t('device.headlines.unreliable');
+  if (device.connectionLost) return t('device.headlines.offline');
+  if (freshness !== 'current') return t(`device.headlines.${freshness}`);
+  if (reading?.coPpm) return t('device.headlines.coDetected');
+  if (device.state === 'testing') return t('device.headlines.testing');
+
+  const hazards = device.capabilities.hazards
+    .map((hazard) => t(`device.headlines.hazards.${hazard}`))
+    .join(t('device.headlines.hazardSeparator'));
+  return t('device.headlines.clear', { hazards });
+}
+
+/** "Online · 2 min ago" */
+export function getStatusLine(device: Device, freshness: Freshness, now: Date) {
+  const isCurrent = freshness === 'current';
+  const { label, tone } = getDeviceStatus(device, isCurrent);
+  const { lastSeenAt } = device;
+  const checkIn =
+    lastSeenAt &&
+    (isCurrent ? formatAge(lastSeenAt, now).toLowerCase() : formatTimeOrDate(lastSeenAt, now));
+  return { label: joinDetails(label, checkIn), tone };
+}

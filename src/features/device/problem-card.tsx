@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/application/services';
+import { useFeedback } from '@/application/use-feedback';
+import { NumberedSteps } from '@/components/numbered-steps';
+import { getAlarmHref, problemAppearances } from '@/components/problem-appearance';
+import { formatDate } from '@/content/format-time';
+import { Banner, Button, colors, spacing } from '@/design-system';
+import type { Device, Problem } from '@/models';
+import { isHazard } from '@/models/hazard';
+
+interface ProblemCardProps {
+  device: Device;
+  problem: Problem;
+  isOwner: boolean;
+}
+
+function useProblemAction({ device, problem, isOwner }: ProblemCardProps) {
+  const { t } = useTranslation();
+  const { appInfo, phone } = useServices();
+  const { showError } = useFeedback();
+  const { kind, hazard } = problem;
+  const { shopUrl } = appInfo;
+  const alarmHref = getAlarmHref(problem);
+
+  if (alarmHref) {
+    return {
+      label: t(hazard ? 'device.alarm.open' : 'device.openWarning'),
+      onPress: () => router.push(alarmHref),
+    };
+  }
+  if (kind === 'offline' && isOwner) {
+    return {
+      label: t('device.reconnect'),
+      onPress: () => router.push(`/devices/${device.id}/wifi`),
+    };
+  }
+  if ((kind === 'endOfLife' || kind === 'replaceSoon') && shopUrl) {
+    return { label: t('device.shop'), onPress: () => void phone.openUrl(shopUrl).catch(showError) };
+  }
+  return undefined;
+}
+
+/** A problem that is not an alarm, with what to do about it. */
+export function ProblemCard(props: ProblemCardProps) {
+  const { t } = useTranslation();
+  const action = useProblemAction(props);
+  const { kind } = props.problem;
+  const { replaceBy } = props.device;
+  if (isHazard(kind) || kind === 'noWorkingAlarm') return null;
+
+  return (
+    <View>
+      <Banner
+        tone="warning"
+        icon={problemAppearances[kind].icon}
+        title={t(`device.problems.${kind}.title`)}
+        message={t(`device.problems.${kind}.message`, {
+          replaceBy: replaceBy ? formatDate(replaceBy) : '',
+        })}
+      />
+      <View style={styles.advice}>
+        <NumberedSteps steps={t(`device.problems.${kind}.steps`, { returnObjects: true })} />
+        {action && <Button {...action} variant="secondary" size="compact" />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  advice: { gap: spacing.md, padding: spacing.md, backgroundColor: colors.card },
+});

@@ -1,0 +1,66 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { useCountdown } from '@/application/use-countdown';
+import { COMMAND_TIMEOUT_MS } from '@/application/use-device-commands';
+import { useKeepAwake } from '@/application/use-keep-awake';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { TestBlockerNote } from '@/components/test-blocker-note';
+import { Banner, Button, ProgressBar, Text } from '@/design-system';
+import type { Device } from '@/models';
+
+import { useTestController } from './use-test-controller';
+
+function TestProgress() {
+  const { t } = useTranslation();
+  const { remainingSeconds, elapsedFraction } = useCountdown(COMMAND_TIMEOUT_MS);
+  useKeepAwake();
+
+  return (
+    <>
+      <Text variant="caption" isTabular>
+        {t('device.test.waiting', { seconds: remainingSeconds })}
+      </Text>
+      <ProgressBar fraction={elapsedFraction} label={t('device.test.busy')} />
+    </>
+  );
+}
+
+export function TestControl({ device }: { device: Device }) {
+  const { t } = useTranslation();
+  const { blocker, outcome, isTesting, isConfirming, setIsConfirming, startTest } =
+    useTestController(device);
+
+  return (
+    <>
+      {isTesting && <TestProgress />}
+      {outcome && (
+        <Banner
+          tone={outcome.tone}
+          icon={outcome.kind === 'passed' ? ShieldCheck : ShieldAlert}
+          title={outcome.title}
+          message={outcome.message}
+        />
+      )}
+      {blocker && !isTesting && <TestBlockerNote blocker={blocker} />}
+      <Button
+        variant="secondary"
+        icon={BellRing}
+        label={t(isTesting ? 'device.test.busy' : 'device.test.action')}
+        disabled={blocker !== undefined && !isTesting}
+        isBusy={isTesting}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t('device.test.confirm.title')}
+        message={t('device.test.confirm.message')}
+        confirmLabel={t('device.test.confirm.action')}
+        onConfirm={startTest}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
