@@ -1,6 +1,11 @@
 const path = require('node:path');
 
-const { AndroidConfig, withAndroidManifest, withDangerousMod, XML } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  XML,
+} = require('expo/config-plugins');
 
 const RESOURCE_NAME = 'network_security_config';
 

@@ -48,7 +48,11 @@ const skeleton = (
   </>
 );
 
-function DeviceLoader({ deviceId, isOwnerOnly, children }: DeviceRouteProps & { deviceId: string }) {
+function DeviceLoader({
+  deviceId,
+  isOwnerOnly,
+  children,
+}: DeviceRouteProps & { deviceId: string }) {
   const deviceQuery = useDeviceQuery(deviceId);
   const freshness = useFreshness(deviceQuery);
   const device = deviceQuery.data;

@@ -164,7 +164,11 @@ export const device = {
     installed: 'Installed {{date}}',
     replaceBy: 'Replace by {{date}}',
   },
-  exportReadings: { title: 'Export readings', subtitle: 'As a spreadsheet (CSV)', busy: 'Preparing the file…' },
+  exportReadings: {
+    title: 'Export readings',
+    subtitle: 'As a spreadsheet (CSV)',
+    busy: 'Preparing the file…',
+  },
   alerts: {
     title: 'Recent alerts',
     seeAll: 'See all',
@@ -228,9 +232,12 @@ export const device = {
       phoneOffline: 'You’re offline. A test needs a connection.',
       checking: 'Checking that you’re home…',
       checkFailed: 'We couldn’t check whether a test can run.',
-      locationUndetermined: 'Tests are loud, so they only run when you’re home. Larum needs your location to tell.',
-      locationDenied: 'Location is off for Larum, so we can’t tell that you’re home. Tests only run when you are.',
-      locationApproximate: 'Your location is too rough to tell that you’re home. Turn on precise location for Larum.',
+      locationUndetermined:
+        'Tests are loud, so they only run when you’re home. Larum needs your location to tell.',
+      locationDenied:
+        'Location is off for Larum, so we can’t tell that you’re home. Tests only run when you are.',
+      locationApproximate:
+        'Your location is too rough to tell that you’re home. Turn on precise location for Larum.',
       presenceUnknown: '$t(errors.presenceUnknown)',
       away: '$t(errors.away)',
       alarmActive: '$t(errors.alarmActive)',
@@ -249,7 +256,17 @@ export const device = {
     room: 'Room',
     roomPlaceholder: 'Type one, or pick below',
     suggestions: 'Suggestions',
-    rooms: ['Bedroom', 'Kitchen', 'Hallway', 'Living room', 'Basement', 'Nursery', 'Bathroom', 'Laundry', 'Office'],
+    rooms: [
+      'Bedroom',
+      'Kitchen',
+      'Hallway',
+      'Living room',
+      'Basement',
+      'Nursery',
+      'Bathroom',
+      'Laundry',
+      'Office',
+    ],
     name: 'Device name',
     nameHint: 'Alerts show the room and this name.',
   },

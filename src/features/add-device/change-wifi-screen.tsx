@@ -45,5 +45,7 @@ function ChangeWifiFlow({ device }: { device: Device }) {
 }
 
 export function ChangeWifiScreen() {
-  return <DeviceRoute isOwnerOnly>{({ device }) => <ChangeWifiFlow device={device} />}</DeviceRoute>;
+  return (
+    <DeviceRoute isOwnerOnly>{({ device }) => <ChangeWifiFlow device={device} />}</DeviceRoute>
+  );
 }

@@ -43,7 +43,9 @@ function Checkup({ devices }: { devices: Device[] }) {
       footer={<CheckupActions controller={controller} />}
     >
       <RingHeader
-        segmentColors={rows.map(({ badge }) => (badge ? tones[badge.tone].accent : colors.selected))}
+        segmentColors={rows.map(({ badge }) =>
+          badge ? tones[badge.tone].accent : colors.selected,
+        )}
         title={title}
         message={message}
       >

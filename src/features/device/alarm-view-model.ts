@@ -10,7 +10,12 @@ export interface AlarmView {
   detail: string;
 }
 
-function getDetail(device: Device, startedAt: string, silencedUntil: string | undefined, now: Date) {
+function getDetail(
+  device: Device,
+  startedAt: string,
+  silencedUntil: string | undefined,
+  now: Date,
+) {
   if (device.connectionLost) return t('device.alarm.connectionLost');
   if (silencedUntil) return t('device.alarm.silencedUntil', { time: formatTime(silencedUntil) });
   return t('device.alarm.started', { time: formatTimeOrDate(startedAt, now) });

@@ -57,5 +57,8 @@ export function getCoLevel(
 /** "24-hour peak 12 ppm · 7:10 PM". The peak is polled, so `currentPpm` can exceed it. */
 export function describeCoPeak(peak: CoPeak, currentPpm = 0): string {
   const value = formatMeasure('coPpm', Math.max(peak.coPpm, currentPpm), 'celsius');
-  return joinDetails(t('device.co.peak', { value }), peak.coPpm > currentPpm && formatTime(peak.at));
+  return joinDetails(
+    t('device.co.peak', { value }),
+    peak.coPpm > currentPpm && formatTime(peak.at),
+  );
 }

@@ -33,7 +33,11 @@ export function CoLevel({ device, isCurrent }: { device: Device; isCurrent: bool
         style={({ pressed }) => pressed && pressedStyle}
       >
         <View style={styles.value}>
-          <Text variant="display" isTabular color={tone === 'good' ? colors.text : tones[tone].accent}>
+          <Text
+            variant="display"
+            isTabular
+            color={tone === 'good' ? colors.text : tones[tone].accent}
+          >
             {hasValue ? formatMeasureValue('coPpm', coPpm, 'celsius') : '–'}
           </Text>
           <Text>{getMeasureUnit('coPpm', 'celsius')}</Text>

@@ -42,7 +42,11 @@ export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
       menu={isOwner ? menu : undefined}
       onRefresh={refreshServerData}
       footer={
-        soundingAlarm ? <SilenceControl key={soundingAlarm.id} event={soundingAlarm} /> : testControl
+        soundingAlarm ? (
+          <SilenceControl key={soundingAlarm.id} event={soundingAlarm} />
+        ) : (
+          testControl
+        )
       }
     >
       {alarmViews.map((alarm) => (

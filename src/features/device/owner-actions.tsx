@@ -39,9 +39,17 @@ export function OwnerActions({ device, menu }: OwnerMenuProps) {
 
   return (
     <List>
-      <ListRow icon={Pencil} title={t('device.manage.rename')} onPress={() => openScreen('rename')} />
+      <ListRow
+        icon={Pencil}
+        title={t('device.manage.rename')}
+        onPress={() => openScreen('rename')}
+      />
       {device.state !== 'retired' && (
-        <ListRow icon={Wifi} title={t('device.manage.changeWifi')} onPress={() => openScreen('wifi')} />
+        <ListRow
+          icon={Wifi}
+          title={t('device.manage.changeWifi')}
+          onPress={() => openScreen('wifi')}
+        />
       )}
       <ListRow
         icon={Trash}

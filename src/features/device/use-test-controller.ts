@@ -13,7 +13,11 @@ export function useTestController(device: Device) {
   const { testDevice } = useDeviceCommands();
   const blocker = useTestBlockers(device.homeId)(device.id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, data: outcome, isPending } = useMutation({
+  const {
+    mutate,
+    data: outcome,
+    isPending,
+  } = useMutation({
     mutationFn: async () => getTestOutcome(await testDevice(device.id)),
     onSuccess: ({ kind }) => phone.playHaptic(kind === 'passed' ? 'success' : 'error'),
   });

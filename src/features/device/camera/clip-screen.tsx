@@ -62,7 +62,11 @@ export function ClipScreen() {
 
   return (
     <Screen title={t('camera.player.title')}>
-      <ClipPlayback key={retryCount} eventId={eventId} onRetry={() => setRetryCount(retryCount + 1)} />
+      <ClipPlayback
+        key={retryCount}
+        eventId={eventId}
+        onRetry={() => setRetryCount(retryCount + 1)}
+      />
       {event && (
         <>
           <View>
