@@ -106,6 +106,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_API_KEY }],
     'react-native-wifi-reborn',
+    ['./plugins/with-hotspot-cleartext', { host: DEVICE_HOTSPOT_HOST }],
     'expo-localization',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },

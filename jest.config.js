@@ -12,7 +12,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/plugins'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${esModulePackages.join('|')})`],
     moduleNameMapper: {

@@ -1,3 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
 import '@/content/i18n';
 
 import { configure } from '@testing-library/react-native';

@@ -1247,6 +1247,11 @@ components:
       properties:
         token: { type: string, minLength: 1, maxLength: 1024 }
         platform: { $ref: '#/components/schemas/Platform' }
+        notificationsBlocked:
+          type: boolean
+          description: |
+            The phone does not show notifications. It still gets pushes, in case the user allows them
+            again, but they do not count as reaching the user.
     NotificationPreferences:
       type: object
       required: [airQuality, deviceHealth, reports]

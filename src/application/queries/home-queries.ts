@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useIsSignedIn } from '@/store/session-store';
 
@@ -48,10 +48,13 @@ export function useContactsQuery(homeId: string) {
 }
 
 /** The presence that the server currently counts for the user. */
-export function usePresenceQuery(homeId: string) {
+export function usePresenceQuery(homeId: string | undefined) {
   const api = useApi();
   return useQuery({
-    queryKey: queryKeys.presence(homeId),
-    queryFn: () => api.sendRequest('GET /v1/homes/{homeId}/presence', { path: { homeId } }),
+    enabled: useIsSignedIn(),
+    queryKey: queryKeys.presence(homeId ?? ''),
+    queryFn: homeId
+      ? () => api.sendRequest('GET /v1/homes/{homeId}/presence', { path: { homeId } })
+      : skipToken,
   });
 }

@@ -1,10 +1,7 @@
 import type { Href } from 'expo-router';
 import { t } from 'i18next';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import ShieldOff from 'lucide-react-native/icons/shield-off';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { eventAppearances } from '@/components/event-appearance';
+import { getAlarmHref, problemAppearances } from '@/components/problem-appearance';
 import { joinDetails } from '@/content/format-text';
 import type { IconComponent, Tone } from '@/design-system';
 import type { Device, DeviceEvent, HomeStatus, Problem, ProblemKind, Role } from '@/models';
@@ -29,27 +26,12 @@ export interface ProblemView {
   action?: { label: string; href: Href };
 }
 
-const problemAppearances: Record<ProblemKind, { icon: IconComponent }> = {
-  ...eventAppearances,
-  awaitingClear: { icon: TriangleAlert },
-  testFailed: { icon: ShieldAlert },
-  testNotConfirmed: { icon: ShieldAlert },
-  endOfLife: eventAppearances.replace,
-  replaceSoon: eventAppearances.replace,
-  noWorkingAlarm: { icon: ShieldOff },
-};
-
 function getProblemKey({ kind, deviceId }: Problem): string {
   return `${kind}:${deviceId}`;
 }
 
-function getProblemHref(
-  { kind, deviceId, eventId, hazard }: Problem,
-  role: Role,
-): Href | undefined {
-  const hasAlarmScreen = hazard !== undefined || kind === 'coElevated' || kind === 'iaqPoor';
-  if (eventId && hasAlarmScreen) return `/alarm/${eventId}`;
-  if (deviceId) return `/devices/${deviceId}`;
+function getProblemHref(problem: Problem, role: Role): Href | undefined {
+  if (problem.deviceId) return getAlarmHref(problem) ?? `/devices/${problem.deviceId}`;
   return role === 'owner' ? '/add-device' : undefined;
 }
 
