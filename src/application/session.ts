@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { Session } from '@/models';
+import type { Session, User } from '@/models';
 import { usePreferencesStore } from '@/store/preferences-store';
 import { useSessionStore } from '@/store/session-store';
 
@@ -21,11 +21,16 @@ export async function restoreSession({ tokenStorage, crashReporter }: Services):
 }
 
 export async function startSession(
-  { tokenStorage }: Services,
+  services: Services,
   queryClient: QueryClient,
   { token, user }: Session,
 ): Promise<void> {
-  await tokenStorage.writeToken(token);
+  // A password reset can replace a session. Ending that one first makes the socket reconnect and
+  // the push token register again, since both belong to a session.
+  if (useSessionStore.getState().status === 'signedIn') {
+    await endSession(services, queryClient, 'signedOut');
+  }
+  await services.tokenStorage.writeToken(token);
   queryClient.removeQueries();
   queryClient.setQueryData(queryKeys.user, user);
   useSessionStore.setState({ status: 'signedIn', token, isChoosingHome: true });
@@ -37,7 +42,9 @@ export async function endSession(
   queryClient: QueryClient,
   status: 'signedOut' | 'expired',
 ): Promise<void> {
-  useSessionStore.setState({ status, token: undefined });
+  const user = queryClient.getQueryData<User>(queryKeys.user);
+  const expiredEmail = status === 'expired' ? user?.email : undefined;
+  useSessionStore.setState({ status, token: undefined, expiredEmail });
   usePreferencesStore.setState({ selectedHomeId: undefined });
   queryClient.removeQueries();
   await Promise.all([

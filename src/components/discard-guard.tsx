@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from './confirm-dialog';
@@ -13,10 +13,15 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
 
+  // A screen can close itself just before it renders as saved. That action then goes ahead.
+  useEffect(() => {
+    if (blockedAction && !hasUnsavedChanges) navigation.dispatch(blockedAction);
+  }, [blockedAction, hasUnsavedChanges, navigation]);
+
   return (
     <ConfirmDialog
       isDestructive
-      isOpen={blockedAction !== undefined}
+      isOpen={hasUnsavedChanges && blockedAction !== undefined}
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmLabel={t('common.discard.confirm')}

@@ -11,7 +11,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, IconButton, TextField, type TextFieldProps } from '@/design-system';
+import { Banner, Button, IconButton, TextField, type TextFieldProps } from '@/design-system';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
@@ -64,10 +64,80 @@ export function FormPasswordField<Values extends FieldValues, Output>(
   );
 }
 
+/** The last field of a form that sets a password. */
+export function FormNewPasswordField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output>,
+) {
+  const { t } = useTranslation();
+
+  return (
+    <FormPasswordField
+      autoComplete="new-password"
+      returnKeyType="go"
+      hint={t('auth.newPasswordHint')}
+      {...props}
+    />
+  );
+}
+
+export function FormEmailField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output>,
+) {
+  return <FormTextField inputMode="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+}
+
+/** The field for an e-mailed invitation or password reset code. */
+export function FormCodeField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output>,
+) {
+  const { t } = useTranslation();
+
+  return (
+    <FormTextField
+      autoCapitalize="characters"
+      autoComplete="one-time-code"
+      autoCorrect={false}
+      placeholder={t('auth.codePlaceholder')}
+      {...props}
+    />
+  );
+}
+
+/** Props for a field whose return key calls `focusNextField` and keeps the keyboard open. */
+export function getNextKeyProps(focusNextField: () => void) {
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: focusNextField,
+  } as const;
+}
+
 /** A failure of the whole submission, as set by `setSubmitError`. */
 export function FormError<Values extends FieldValues, Output>({
   control,
 }: Pick<FormFieldProps<Values, Output>, 'control'>) {
   const message = useFormState({ control }).errors.root?.message;
   return message ? <Banner tone="danger" icon={CircleAlert} title={message} /> : null;
+}
+
+interface FormSubmitProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  label: string;
+  variant?: 'primary' | 'danger';
+  onPress: () => void;
+}
+
+/** The main button of a form, under its `FormError`. */
+export function FormSubmit<Values extends FieldValues, Output>({
+  control,
+  ...props
+}: FormSubmitProps<Values, Output>) {
+  const { isSubmitting } = useFormState({ control });
+
+  return (
+    <>
+      <FormError control={control} />
+      <Button {...props} isBusy={isSubmitting} />
+    </>
+  );
 }

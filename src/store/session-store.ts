@@ -4,7 +4,9 @@ interface SessionState {
   /** `expired` is signed out because the server refused the token. */
   status: 'restoring' | 'signedIn' | 'signedOut' | 'expired';
   token?: string;
-  /** True from sign-in until the user picks a home. */
+  /** The address of the expired session, which Sign in fills in. */
+  expiredEmail?: string;
+  /** True from sign-in, or from leaving a home, until the user picks a home. */
   isChoosingHome: boolean;
 }
 

@@ -1,1 +1,50 @@
-export const auth = {} as const;
+export const auth = {
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  newPasswordHint: 'At least 8 characters.',
+  codePlaceholder: 'XXXX-XXXX-XXXX',
+  welcome: {
+    tagline: 'Know the moment something is wrong at home.',
+    topics: { smoke: 'Smoke', co: 'CO', air: 'Air', leaks: 'Leaks' },
+  },
+  signIn: {
+    action: 'Sign in',
+    headline: 'Welcome back',
+    message: 'Sign in to see your home and get its alarms on this phone.',
+    signUpLink: 'New to Larum? Create an account',
+    expired: {
+      title: 'You’ve been signed out',
+      message:
+        'Your sign-in ran out, or your password was changed. Sign in to keep getting alarms.',
+    },
+  },
+  signUp: {
+    action: 'Create account',
+    headline: 'Let’s get you set up',
+    message: 'One account for every home you look after.',
+    emailHint: 'Alarms go here if they can’t reach your phone.',
+    signInLink: 'Have an account? Sign in',
+  },
+  forgotPassword: {
+    link: 'Forgot password?',
+    headline: 'Forgot your password?',
+    message: 'We’ll e-mail you a code to choose a new one.',
+    action: 'Send code',
+    hasCode: 'I already have a code',
+  },
+  resetPassword: {
+    title: 'Reset password',
+    sentHeadline: 'Check your e-mail',
+    sentMessage: 'If {{email}} has an account, a code is on its way. It works for 30 minutes.',
+    headline: 'Choose a new password',
+    message: 'The code in your e-mail works once, for 30 minutes.',
+    code: 'Code',
+    otherPhones: 'Your other phones will be signed out, and get no alarms until you sign in there.',
+    action: 'Save and sign in',
+    done: 'Password changed',
+    resend: 'Send the code again',
+    resendCountdown: 'Nothing yet? Check spam, or send it again in {{count}} s.',
+    resent: 'New code sent. Use the latest e-mail.',
+  },
+} as const;

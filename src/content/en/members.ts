@@ -1,1 +1,66 @@
-export const members = {} as const;
+export const members = {
+  title: 'Members',
+  intro: 'Everyone here gets every alarm at {{name}}, and can silence and test its devices.',
+  you: 'You',
+  ownName: '{{name}} (you)',
+  alone: {
+    title: 'Only you get this home’s alarms',
+    message: 'Invite the people you live with, so an alarm reaches them too.',
+  },
+  invitations: {
+    title: 'Invited',
+    pending: 'Not joined yet · code works until {{date}}',
+    expired: 'The code has expired',
+    resend: 'Resend',
+    resent: 'New code sent to {{email}}',
+  },
+  invite: {
+    title: 'Invite someone',
+    headline: 'Who else should know?',
+    message: 'We’ll e-mail them a code to join {{name}}. It works once, for 7 days.',
+    email: 'Their e-mail',
+    action: 'Send invitation',
+    done: 'Invitation sent to {{email}}',
+  },
+  abilities: {
+    title: 'Members can',
+    alarms: { title: 'Get every alarm', detail: 'On every phone they sign in to' },
+    commands: { title: 'Silence and test', detail: 'And mark an alarm resolved' },
+    view: { title: 'See devices and history', detail: 'Only the owner can change the home' },
+  },
+  revoke: {
+    action: 'Revoke',
+    title: 'Revoke this invitation?',
+    message: 'The code sent to {{email}} will stop working.',
+    confirm: 'Revoke invitation',
+    done: 'Invitation revoked',
+  },
+  remove: {
+    action: 'Remove {{name}}',
+    title: 'Remove {{name}}?',
+    message: 'They’ll stop getting this home’s alarms right away. You can invite them again later.',
+    confirm: 'Remove member',
+    done: '{{name}} was removed',
+  },
+  leave: {
+    action: 'Leave this home',
+    title: 'Leave {{name}}?',
+    message:
+      'You’ll stop getting its alarms right away. To come back, you’ll need a new invitation.',
+    confirm: 'Leave home',
+    done: 'You left {{name}}',
+  },
+  join: {
+    title: 'Join a home',
+    invitedHeadline: 'You’re invited',
+    signedOutMessage:
+      'Create an account or sign in, and we’ll bring you back here to join the home.',
+    linkMessage: 'Join, and this home’s alarms will reach you too.',
+    typedHeadline: 'Enter your code',
+    typedMessage: 'It’s in your invitation e-mail. The home’s owner can send a new one.',
+    code: 'Invitation code',
+    account: 'You’ll join as {{email}}.',
+    action: 'Join home',
+    done: 'You joined {{name}}',
+  },
+} as const;

@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 
 import { CurrentHomeContext } from '@/application/current-home';
 import { useHomesQuery } from '@/application/queries/home-queries';
+import { AccountButton } from '@/components/account-button';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { DashboardSkeleton } from '@/features/dashboard/dashboard-skeleton';
@@ -20,7 +21,7 @@ export function HomeLayout() {
   const homes = homesQuery.data;
   if (!homes) {
     return (
-      <Screen exit="none">
+      <Screen exit="none" action={<AccountButton />}>
         <QueryContent query={homesQuery} skeleton={<DashboardSkeleton />}>
           {() => null}
         </QueryContent>
@@ -28,13 +29,15 @@ export function HomeLayout() {
     );
   }
 
-  const home = homes.find(({ id }) => id === selectedHomeId) ?? homes[0];
-  if (!home) return <Redirect href="/homes/new" />;
-  if (isChoosingHome) return <Redirect href="/homes" />;
+  if (homes.length === 0) return <Redirect href="/homes/new" />;
+
+  // A home that is gone is never silently replaced: another home's status could pass for its own.
+  const home = selectedHomeId ? homes.find(({ id }) => id === selectedHomeId) : homes[0];
+  if (!home || isChoosingHome) return <Redirect href="/homes" />;
 
   return (
     <CurrentHomeContext value={home}>
-      <Stack screenOptions={stackOptions}>
+      <Stack key={home.id} screenOptions={stackOptions}>
         <Stack.Screen name="(tabs)" />
       </Stack>
     </CurrentHomeContext>

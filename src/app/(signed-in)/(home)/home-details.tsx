@@ -1,0 +1,1 @@
+export { HomeDetailsScreen as default } from '@/features/homes/home-details-screen';

@@ -1,0 +1,1 @@
+export { CreateHomeScreen as default } from '@/features/homes/create-home-screen';

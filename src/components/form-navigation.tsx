@@ -1,0 +1,30 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+
+import { closeScreen } from '@/application/navigation';
+
+import { DiscardGuard } from './discard-guard';
+
+interface FormNavigationProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  /** Leaves the screen. Defaults to going back. */
+  onSaved?: () => void;
+}
+
+/** Asks before a form's unsaved input is discarded, and leaves its screen once it is saved. */
+export function FormNavigation<Values extends FieldValues, Output>({
+  control,
+  onSaved = closeScreen,
+}: FormNavigationProps<Values, Output>) {
+  const { isDirty, isSubmitSuccessful } = useFormState({ control });
+  // Waits for focus, so that a slow save never closes an Alarm Screen that opened meanwhile.
+  const shouldLeave = useIsFocused() && isSubmitSuccessful;
+  const leaveScreen = useEffectEvent(onSaved);
+
+  useEffect(() => {
+    if (shouldLeave) leaveScreen();
+  }, [shouldLeave]);
+
+  return <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitSuccessful} />;
+}

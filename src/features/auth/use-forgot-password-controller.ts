@@ -1,0 +1,22 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { emailSchema, useFormSubmit } from '@/application/forms';
+import { useApi } from '@/application/use-api';
+
+const forgotPasswordSchema = z.object({ email: emailSchema });
+
+export function useForgotPasswordController() {
+  const api = useApi();
+  const navigation = useNavigation();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useForm({ resolver: zodResolver(forgotPasswordSchema), defaultValues: { email } });
+  const submitForm = useFormSubmit(form, async (body) => {
+    await api.sendRequest('POST /v1/auth/password-reset', { body });
+    if (navigation.isFocused()) router.replace({ pathname: '/reset-password', params: body });
+  });
+
+  return { control: form.control, submitForm };
+}

@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { currentPasswordSchema, emailSchema, useFormSubmit } from '@/application/forms';
+import { useApi } from '@/application/use-api';
+import { useSessionStore } from '@/store/session-store';
+
+import { useStartSession } from './use-start-session';
+
+const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export function useSignInController() {
+  const api = useApi();
+  const startSession = useStartSession();
+  const { email } = useLocalSearchParams<{ email?: string }>();
+  const isExpired = useSessionStore((state) => state.status === 'expired');
+  const expiredEmail = useSessionStore((state) => state.expiredEmail);
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: email ?? expiredEmail ?? '', password: '' },
+  });
+  const submitForm = useFormSubmit(form, async (body) => {
+    await startSession(await api.sendRequest('POST /v1/auth/sign-in', { body }));
+  });
+
+  const getParams = () => ({ email: form.getValues('email') });
+
+  return {
+    form,
+    submitForm,
+    isExpired,
+    openForgotPassword: () => router.push({ pathname: '/forgot-password', params: getParams() }),
+    openSignUp: () => router.replace({ pathname: '/sign-up', params: getParams() }),
+  };
+}

@@ -1,0 +1,35 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { emailSchema, nameSchema, newPasswordSchema, useFormSubmit } from '@/application/forms';
+import { useApi } from '@/application/use-api';
+
+import { useStartSession } from './use-start-session';
+
+const signUpSchema = z.object({
+  displayName: nameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function useSignUpController() {
+  const api = useApi();
+  const startSession = useStartSession();
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: { displayName: '', email, password: '' },
+  });
+  const submitForm = useFormSubmit(form, async (body) => {
+    await startSession(await api.sendRequest('POST /v1/auth/sign-up', { body }));
+  });
+
+  return {
+    form,
+    submitForm,
+    openSignIn: () =>
+      router.replace({ pathname: '/sign-in', params: { email: form.getValues('email') } }),
+  };
+}

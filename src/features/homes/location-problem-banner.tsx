@@ -1,0 +1,27 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/application/services';
+import { Banner } from '@/design-system';
+
+import type { LocationProblem } from './locate-home';
+
+export function LocationProblemBanner({ problem }: { problem: LocationProblem }) {
+  const { t } = useTranslation();
+  const { phone, HomeMap } = useServices();
+  const needsSettings = problem === 'denied' || (problem === 'approximate' && !HomeMap);
+  const settingsAction = {
+    label: t('homes.location.settings'),
+    onPress: () => void phone.openSettings(),
+  };
+
+  return (
+    <Banner
+      tone="warning"
+      icon={MapPinOff}
+      title={t(`homes.location.problems.${problem}.title`)}
+      message={t(`homes.location.problems.${problem}.${HomeMap ? 'withMap' : 'withoutMap'}`)}
+      action={needsSettings ? settingsAction : undefined}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { t } from 'i18next';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { codeSchema, useFormSubmit } from '@/application/forms';
+import { cacheHome } from '@/application/home-selection';
+import { useUserQuery } from '@/application/queries/account-queries';
+import { useApi } from '@/application/use-api';
+import { useFeedback } from '@/application/use-feedback';
+import { selectHome } from '@/store/preferences-store';
+
+const joinSchema = z.object({ code: codeSchema });
+
+export function useJoinHomeController() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast } = useFeedback();
+  const { data: user } = useUserQuery();
+  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  const form = useForm({ resolver: zodResolver(joinSchema), values: { code } });
+
+  const submitForm = useFormSubmit(form, async (body) => {
+    const home = await api.sendRequest('POST /v1/invitations/acceptance', { body });
+    cacheHome(queryClient, home);
+    selectHome(home.id);
+    showToast('success', t('members.join.done', { name: home.name }));
+  });
+
+  return { control: form.control, submitForm, user, isFromLink: code !== '' };
+}
