@@ -10,12 +10,17 @@ export const account = {
   signOut: {
     action: 'Sign out',
     detail: 'Alarms stop reaching this phone',
-    title: 'Sign out?',
-    message: 'Alarms won’t reach this phone until you sign in again. We’ll e-mail them instead.',
-    offlineTitle: 'Connect to sign out',
-    offlineMessage:
-      'Larum has to know you’ve signed out. Otherwise it would keep sending alarms to this phone, and could count you as home and not alert your contacts.',
-    retry: 'Try to sign out',
+    online: {
+      title: 'Sign out?',
+      message: 'Alarms won’t reach this phone until you sign in again.',
+      confirm: 'Sign out of this phone',
+    },
+    offline: {
+      title: 'Connect to sign out',
+      message:
+        'Larum has to know you’ve signed out. Otherwise it would keep sending alarms to this phone, and might count you as home and not alert your contacts.',
+      confirm: 'Try to sign out',
+    },
   },
   delete: {
     title: 'Delete account',

@@ -4,7 +4,7 @@ export const members = {
   you: 'You',
   ownName: '{{name}} (you)',
   alone: {
-    title: 'Only you get this home’s alarms',
+    title: 'Just you so far',
     message: 'Invite the people you live with, so an alarm reaches them too.',
   },
   invitations: {

@@ -39,6 +39,11 @@ export function HomeLayout() {
     <CurrentHomeContext value={home}>
       <Stack key={home.id} screenOptions={stackOptions}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={home.role === 'owner'}>
+          <Stack.Screen name="members/invite" />
+          <Stack.Screen name="contacts/new" />
+          <Stack.Screen name="contacts/[contactId]" />
+        </Stack.Protected>
       </Stack>
     </CurrentHomeContext>
   );

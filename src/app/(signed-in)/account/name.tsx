@@ -1,0 +1,1 @@
+export { ChangeNameScreen as default } from '@/features/account/change-name-screen';

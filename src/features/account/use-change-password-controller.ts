@@ -1,0 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from 'i18next';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { currentPasswordSchema, newPasswordSchema, useFormSubmit } from '@/application/forms';
+import { useApi } from '@/application/use-api';
+import { useFeedback } from '@/application/use-feedback';
+
+const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export function useChangePasswordController() {
+  const api = useApi();
+  const { showToast } = useFeedback();
+  const form = useForm({
+    resolver: zodResolver(passwordChangeSchema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+
+  const submitForm = useFormSubmit(form, async (body) => {
+    await api.sendRequest('PUT /v1/me/password', { body });
+    showToast('success', t('auth.resetPassword.done'));
+  });
+
+  return { form, submitForm };
+}

@@ -1,0 +1,34 @@
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrentHome } from '@/application/current-home';
+import { closeScreen } from '@/application/navigation';
+import { useContactsQuery } from '@/application/queries/home-queries';
+import { QueryContent } from '@/components/query-content';
+import { Screen } from '@/components/screen';
+import { ListSkeleton } from '@/design-system';
+
+import { ContactForm } from './contact-form';
+
+/** Closes the screen of a contact that was deleted, here or on another phone. */
+function DeletedContact() {
+  useFocusEffect(closeScreen);
+  return null;
+}
+
+export function EditContactScreen() {
+  const { t } = useTranslation();
+  const { contactId } = useLocalSearchParams<{ contactId: string }>();
+  const contactsQuery = useContactsQuery(useCurrentHome().id);
+  const contact = contactsQuery.data?.items.find(({ id }) => id === contactId);
+
+  if (contact) return <ContactForm contact={contact} />;
+
+  return (
+    <Screen title={t('contacts.form.editTitle')}>
+      <QueryContent query={contactsQuery} skeleton={<ListSkeleton rowCount={4} />}>
+        {() => <DeletedContact />}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import Bug from 'lucide-react-native/icons/bug';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PhoneOff from 'lucide-react-native/icons/phone-off';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Wifi from 'lucide-react-native/icons/wifi';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/application/services';
+import { BrandMark } from '@/components/illustrations/brand-mark';
+import { Screen } from '@/components/screen';
+import { Banner, Card, List, ListRow, Section, spacing, Text } from '@/design-system';
+
+const dataCategories = [
+  { name: 'account', icon: UserRound },
+  { name: 'homes', icon: House },
+  { name: 'readings', icon: Activity },
+  { name: 'presence', icon: MapPin },
+  { name: 'crashes', icon: Bug },
+  { name: 'wifi', icon: Wifi },
+] as const;
+
+export function AboutScreen() {
+  const { t } = useTranslation();
+  const { version } = useServices().appInfo;
+
+  return (
+    <Screen title={t('settings.about.title')}>
+      <View style={styles.brand}>
+        <BrandMark size={72} />
+        <Text variant="title">{t('common.appName')}</Text>
+        <Text variant="caption" selectable>
+          {t('settings.about.version', { version })}
+        </Text>
+      </View>
+      <Banner
+        tone="warning"
+        icon={PhoneOff}
+        title={t('settings.about.emergency.title')}
+        message={t('settings.about.emergency.message')}
+      />
+      <Section level="group" title={t('settings.about.data.title')}>
+        <List>
+          {dataCategories.map(({ name, icon }) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`settings.about.data.${name}.title`)}
+              subtitle={t(`settings.about.data.${name}.detail`)}
+            />
+          ))}
+        </List>
+      </Section>
+      <Card holdsRow>
+        <ListRow
+          icon={ScrollText}
+          title={t('settings.licenses.title')}
+          onPress={() => router.push('/licenses')}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { alignItems: 'center', gap: 2, paddingVertical: spacing.md },
+});
