@@ -2,7 +2,9 @@ package account_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
@@ -105,4 +107,23 @@ func TestDeletingOwnerTellsMembersThatHomeChanged(t *testing.T) {
 	deleteUser(t, home.Owner, apptest.Password).RequireSuccess(t)
 
 	assert.Equal(t, home.HomeID, apptest.ReadEvent[api.HomeChange](t, socket, "home:changed").HomeID)
+}
+
+func TestDeletingMembersNeverFailsConcurrentAlarm(t *testing.T) {
+	home := apptest.StartHousehold(t, api.DeviceModelSmokeCo)
+	for range 10 {
+		member := home.AddMember(t, home.Owner, home.HomeID)
+		member.RegisterPushToken(t)
+		var alarm, deletion apptest.Response
+		var group sync.WaitGroup
+
+		group.Go(func() { deletion = deleteUser(t, member, apptest.Password) })
+		group.Go(func() { alarm = home.Device.PostMessage(t, api.DeviceMessageTypeAlarm, `{"hazard":"smoke"}`) })
+		group.Wait()
+
+		alarm.RequireSuccess(t)
+		deletion.RequireSuccess(t)
+		home.Device.SendClear(t, api.HazardSmoke)
+		home.Clock.Advance(time.Minute)
+	}
 }

@@ -87,7 +87,7 @@ func (s *Service) applyReceipt(ctx context.Context, userID uuid.UUID, receipt st
 	}
 	status, err := s.verifier.VerifyReceipt(ctx, userID, receipt)
 	if err != nil {
-		s.logger.WarnContext(ctx, "receipt verification failed", "userId", userID, "error", err)
+		s.logger.WarnContext(ctx, "receipt verification failed", "user_id", userID, "error", err)
 		return errStoreUnavailable
 	}
 	if !status.Active || !status.ExpiresAt.After(s.clock.Now()) {
