@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { PROJECT_ROOT, reportFindings, runCommand } from './commands';
 
-const OUTPUT_DIRECTORIES = ['server', 'src/models'];
-const SOURCE_FILE_PATTERN = /\.(go|ts)$/;
+const OUTPUT_DIRECTORIES = ['server', 'src'];
+const SOURCE_FILE_PATTERN = /\.(go|ts|json)$/;
 
 function readSourceFiles() {
   const files = OUTPUT_DIRECTORIES.flatMap((directory) =>

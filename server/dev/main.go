@@ -28,7 +28,7 @@ func main() {
 	flag.StringVar(&options.port, "port", "8080", "port to listen on")
 	flag.StringVar(&options.lanHost, "lan-host", "", "address of this machine on the local network; if empty, only loopback is served")
 	flag.StringVar(&options.sampleDataPath, "sample-data", "", "path of the sample data file")
-	flag.BoolVar(&options.hasTemporaryDatabase, "temporary-database", false, "use a new database beside that of DATABASE_URL, and drop it on exit")
+	flag.BoolVar(&options.hasTemporaryDatabase, "temporary-database", false, "create a separate database, and drop it on exit")
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM, syscall.SIGHUP)
