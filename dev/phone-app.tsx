@@ -24,9 +24,16 @@ const services: Services = {
   billing: sandboxBilling,
 };
 
+// What a gateway asks of iOS for each urgency. On Android the channel decides.
+const presentations = {
+  critical: { interruptionLevel: 'critical', sound: 'defaultCritical' },
+  high: { interruptionLevel: 'timeSensitive', sound: 'water_alarm.wav' },
+  normal: { interruptionLevel: 'active', sound: 'default' },
+} as const;
+
 void pollSentPushes(serverUrl, token, ({ title, body, data, urgency }) => {
   void scheduleNotificationAsync({
-    content: { title, body, data },
+    content: { title, body, data, ...presentations[urgency] },
     trigger: { channelId: channelIds[urgency] },
   });
 });

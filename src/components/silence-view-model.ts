@@ -5,8 +5,10 @@ import { getThreat } from '@/models/alarm-type';
 
 /** The reason that `event` cannot be silenced now, or undefined if it can. */
 export function getSilenceBlocker(event: DeviceEvent, isOffline: boolean): string | undefined {
-  if (!event.canSilence) return t(`errors.${event.silenceRefusal ?? 'notAlarming'}`);
-  return isOffline ? t('alarm.silence.offline') : undefined;
+  const refusal = event.canSilence ? undefined : (event.silenceRefusal ?? 'notAlarming');
+  // Offline, a cached silence may have expired, but a dangerous CO level is assumed to persist.
+  if (isOffline && refusal !== 'coTooHigh') return t('alarm.silence.offline');
+  return refusal && t(`errors.${refusal}`);
 }
 
 /** The cause of a failed silence command, with the next step. */

@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -6,7 +8,11 @@ import type { PushNotifications, PushPermission } from '@/application/services/p
 import type { PushTokenRequest } from '@/models';
 import { pushDataSchema } from '@/models/push-data';
 
-import { channelIds, createNotificationChannels } from './notification-channels';
+import {
+  channelIds,
+  createNotificationChannels,
+  inspectAlarmChannels,
+} from './notification-channels';
 import { convertPermission } from './permission-status';
 
 async function getPermission(): Promise<PushPermission> {
@@ -15,9 +21,12 @@ async function getPermission(): Promise<PushPermission> {
   if (Platform.OS === 'ios') {
     return { status, bypassesDoNotDisturb: permission.ios?.allowsCriticalAlerts === true };
   }
+
   await createNotificationChannels();
-  const channel = await Notifications.getNotificationChannelAsync(channelIds.critical);
-  return { status, bypassesDoNotDisturb: channel?.bypassDnd === true };
+  const { isBlocked, bypassesDoNotDisturb } = await inspectAlarmChannels();
+  // Android keeps `granted` true while the app's notifications are disabled; only `status` changes.
+  const isDisabled = isBlocked || permission.status === Notifications.PermissionStatus.DENIED;
+  return { status: permission.granted && isDisabled ? 'denied' : status, bypassesDoNotDisturb };
 }
 
 function convertToken({ data }: Notifications.DevicePushToken): PushTokenRequest {
@@ -34,7 +43,15 @@ export const expoPushNotifications: PushNotifications = {
     return getPermission();
   },
 
-  openAlarmSettings: () => Linking.openSettings(),
+  async openAlarmSettings() {
+    if (Platform.OS === 'ios') return Linking.openSettings();
+    await startActivityAsync(ActivityAction.CHANNEL_NOTIFICATION_SETTINGS, {
+      extra: {
+        'android.provider.extra.APP_PACKAGE': Constants.expoConfig?.android?.package,
+        'android.provider.extra.CHANNEL_ID': channelIds.critical,
+      },
+    });
+  },
 
   getToken: async () => convertToken(await Notifications.getDevicePushTokenAsync()),
 
@@ -46,12 +63,16 @@ export const expoPushNotifications: PushNotifications = {
   },
 
   subscribeToPushes(listener) {
+    // The tap that started the app can arrive both as the last response and as an event.
+    const tappedIds = new Set<string>();
+
     function reportPush({ request }: Notifications.Notification, wasTapped: boolean) {
       const { data } = pushDataSchema.safeParse(request.content.data);
       if (data) listener({ data, wasTapped });
     }
     function reportTap(response: Notifications.NotificationResponse | null) {
-      if (!response) return;
+      if (!response || tappedIds.has(response.notification.request.identifier)) return;
+      tappedIds.add(response.notification.request.identifier);
       Notifications.clearLastNotificationResponse();
       reportPush(response.notification, true);
     }
@@ -65,11 +86,11 @@ export const expoPushNotifications: PushNotifications = {
           shouldSetBadge: false,
         }),
     });
-    reportTap(Notifications.getLastNotificationResponse());
     const subscriptions = [
       Notifications.addNotificationResponseReceivedListener(reportTap),
       Notifications.addNotificationReceivedListener((push) => reportPush(push, false)),
     ];
+    reportTap(Notifications.getLastNotificationResponse());
     return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

@@ -13,7 +13,7 @@ export function isMoreUrgent(type: AlarmType, otherType: AlarmType): boolean {
   return alarmTypes.indexOf(type) < alarmTypes.indexOf(otherType);
 }
 
-/** Whether a hazard threatens people or the building, which decides the advice for it. */
+/** Whether `type` can kill, which decides the advice for it. */
 export function getThreat(type: EventType): 'life' | 'property' {
-  return type === 'leak' || type === 'freeze' ? 'property' : 'life';
+  return type === 'smoke' || type === 'co' || type === 'coElevated' ? 'life' : 'property';
 }

@@ -6,7 +6,8 @@ import { eventTypeValues, pushKindValues, type PushData } from './api-schema';
 const optionalText = z.string().optional().catch(undefined);
 
 export const pushDataSchema = z.object({
-  kind: z.enum(pushKindValues),
+  // A newer server can send a kind that this release does not know.
+  kind: z.enum(pushKindValues).catch('home'),
   homeId: optionalText,
   homeName: optionalText,
   homeAddress: optionalText,
@@ -17,5 +18,6 @@ export const pushDataSchema = z.object({
   eventType: z.enum(eventTypeValues).optional().catch(undefined),
   startedAt: z.iso.datetime({ offset: true }).optional().catch(undefined),
   coPpm: optionalText,
+  notificationSequence: optionalText,
   weekStart: optionalText,
 }) satisfies z.ZodType<PushData>;

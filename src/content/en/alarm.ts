@@ -188,7 +188,8 @@ export const alarm = {
   },
   notes: {
     connectionLost: 'We’ve lost contact with this device. Treat the alarm as still going.',
-    unreachable: 'Can’t reach Larum, so this is the last we heard.',
+    unreachable:
+      'Can’t reach Larum. This is the last we heard, and you can’t change it from here for now.',
     signedOut: 'You’re signed out, so this is the last we heard.',
     otherHome: 'This is at {{name}}, another of your homes.',
     seen_one: '{{names}} has seen this alarm.',
@@ -203,13 +204,23 @@ export const alarm = {
   otherAlarm: 'Also: {{title}}',
   unknown: {
     title: 'Alarm',
-    loading: 'Getting the details. If you hear an alarm, get everyone outside.',
-    failed:
-      'We can’t get the details right now. If you hear an alarm, get everyone outside and call for help.',
-    notFound: 'This alarm is no longer in any of your homes.',
+    loading: {
+      headline: 'Getting the details',
+      advice: 'If you hear an alarm, get everyone outside and call for help.',
+    },
+    failed: {
+      headline: 'We can’t get the details right now',
+      advice: 'If you hear an alarm, get everyone outside and call for help.',
+    },
+    notFound: {
+      headline: 'We can’t find this alarm',
+      advice: 'It may be from a home that you no longer belong to.',
+    },
   },
   call: 'Call emergency · {{number}}',
   callFailed: 'This phone couldn’t start the call. Dial {{number}} yourself.',
+  mute: 'Mute',
+  unmute: 'Unmute',
   mutePhone: 'Mute this phone',
   unmutePhone: 'Unmute this phone',
   phoneMuted: 'Only this phone is muted. The alarm is still sounding.',

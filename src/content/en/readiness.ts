@@ -1,7 +1,172 @@
+const noLocationDetail = 'Contacts may be alerted while you’re home, and you can’t run tests';
+
 export const readiness = {
+  title: 'Alert readiness',
   channels: {
     alarms: 'Smoke and carbon monoxide alarms',
     warnings: 'Leaks, freezing and early warnings',
     reports: 'Air quality, device health and reports',
+  },
+  summary: {
+    progress: '{{readyCount}} of {{checkCount}} ready',
+    issueCounts: ['One to fix', 'Two to fix', 'Three to fix', 'Four to fix', 'Five to fix'],
+    ready: { title: 'All set', detail: 'An alarm can reach this phone' },
+    checking: { title: 'Checking', detail: 'This only takes a moment' },
+    unknown: { title: 'Can’t check', detail: 'Some checks need a connection' },
+  },
+  checks: {
+    notifications: 'Notifications',
+    doNotDisturb: 'Sound through Do Not Disturb',
+    presence: 'Home and away',
+    devices: 'Devices',
+    contacts: 'Emergency contacts',
+  },
+  ready: {
+    label: 'Ready',
+    notifications: 'Allowed on this phone',
+    doNotDisturb: 'Smoke and CO alarms still sound',
+    presence: 'Location is always allowed',
+    devices_one: 'Your device is online',
+    devices_other: 'All {{count}} are online',
+    contacts: '{{names}}',
+  },
+  checking: 'Checking…',
+  unknown: 'Can’t check right now',
+  askOwner: 'Ask the home’s owner to fix this.',
+  issues: {
+    notificationsUndetermined: {
+      risk: 'Alarms won’t reach this phone',
+      detail: 'Not allowed yet, so alarms go to your e-mail',
+      badge: 'Off',
+      instruction: 'Your phone will ask. Choose Allow.',
+    },
+    notificationsDenied: {
+      risk: 'Alarms won’t reach this phone',
+      detail: 'Turned off, so alarms go to your e-mail',
+      badge: 'Off',
+      instruction: 'Open Notifications and turn them all on for Larum.',
+    },
+    pushNotConfigured: {
+      risk: 'Alarms only reach you by e-mail',
+      detail: 'Larum can’t send notifications yet, so alarms go to your e-mail',
+      badge: 'E-mail',
+      instruction: 'Set your mail app to alert you to e-mail from Larum.',
+    },
+    pushTokenMissing: {
+      risk: 'Alarms won’t reach this phone',
+      detail: 'This phone isn’t set up to get them yet',
+      badge: 'Waiting',
+      instruction: 'Check your connection. We keep trying by ourselves, too.',
+    },
+    doNotDisturb: {
+      risk: 'An alarm may not wake you',
+      detail: 'Alarms stay quiet while it is on',
+      badge: 'Off',
+      instruction: 'Open Notifications and turn on Critical Alerts.',
+      instruction_android: 'Turn on “Override Do Not Disturb”, and leave the sound on.',
+    },
+    locationUndetermined: {
+      risk: 'We can’t tell when you’re home',
+      detail: noLocationDetail,
+      badge: 'Off',
+      instruction: 'Your phone only tells us “home” or “away”, never where you are.',
+    },
+    locationDenied: {
+      risk: 'We can’t tell when you’re home',
+      detail: noLocationDetail,
+      badge: 'Off',
+      instruction: 'Allow location for Larum. We only learn “home” or “away”.',
+    },
+    locationOff: {
+      risk: 'We can’t tell when you’re home',
+      detail: 'Location is switched off on this phone',
+      badge: 'Off',
+      instruction: 'Turn on Location Services under Privacy & Security.',
+      instruction_android: 'Swipe down from the top of the screen and turn on Location.',
+    },
+    locationApproximate: {
+      risk: 'We can’t tell when you’re home',
+      detail: 'Your location is too rough to tell home from away',
+      badge: 'Limited',
+      instruction: 'Open Location and turn on precise location.',
+    },
+    backgroundUndetermined: {
+      risk: 'Contacts may be told late',
+      detail: 'We only notice you’ve left while Larum is open',
+      badge: 'Limited',
+      instruction: 'Choose Always. Larum then checks “home” or “away” even when closed.',
+      instruction_android:
+        'Choose “Allow all the time”. Larum then checks “home” or “away” even when closed.',
+    },
+    backgroundDenied: {
+      risk: 'Contacts may be told late',
+      detail: 'We only notice you’ve left while Larum is open',
+      badge: 'Limited',
+      instruction: 'Open Location and choose Always.',
+      instruction_android: 'Open Permissions, then Location, and choose “Allow all the time”.',
+    },
+    noDevices: {
+      risk: 'Nothing is watching this home',
+      detail: 'No alarm has been added',
+      badge: 'None',
+      instruction: 'Have the alarm and your Wi-Fi password at hand.',
+    },
+    devicesOffline: {
+      risk: 'An offline device can’t alert you',
+      detail: 'Offline: {{names}}',
+      badge: 'Offline',
+      instruction: 'Check its power and your Wi-Fi.',
+    },
+    devicesUnreliable: {
+      risk: 'A device may miss a hazard',
+      detail: 'Faulty or too old: {{names}}',
+      badge: 'Check',
+      instruction: 'The device’s page says what’s wrong.',
+    },
+    noContacts: {
+      risk: 'No one else is told if you miss one',
+      detail: 'None added',
+      badge: 'None',
+      instruction: 'Pick someone nearby. They don’t need the app.',
+    },
+    contactsWithoutEmail: {
+      risk: 'A contact can’t be reached',
+      detail: 'No e-mail address for {{names}}',
+      badge: 'Check',
+      instruction: 'Text messages aren’t available, so each contact needs an e-mail address.',
+    },
+  },
+  fixes: {
+    requestNotifications: 'Allow notifications',
+    openSettings: 'Open phone settings',
+    openAlarmSettings: 'Open phone settings',
+    registerToken: 'Try again',
+    requestLocation: 'Allow location',
+    requestBackgroundLocation: 'Always allow location',
+    addDevice: 'Add Device',
+    openDevice: 'See the device',
+    openContacts: 'Open Emergency Contacts',
+  },
+  test: {
+    action: 'Send me a test alert',
+    offline: 'A test alert needs a connection.',
+    sending: { title: 'Sending a test alert', message: 'It takes the same path as a real alarm.' },
+    sent: {
+      title: 'Test alert sent',
+      message:
+        'If it doesn’t show up within a minute, check this phone’s notification and battery settings.',
+    },
+    arrived: {
+      title: 'The test alert arrived',
+      message: 'Didn’t hear it? Check this phone’s volume.',
+    },
+    emailed: {
+      title: 'Test alert sent by e-mail',
+      message: 'We couldn’t notify this phone, so a real alarm would go to your e-mail too.',
+    },
+    failed: {
+      title: 'The test alert didn’t go out',
+      message: 'A real alarm might not reach you either. Try again in a moment.',
+    },
   },
 } as const;

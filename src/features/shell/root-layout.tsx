@@ -3,22 +3,30 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
+import { useRefreshPresence } from '@/application/presence/use-refresh-presence';
+import { usePushRegistration } from '@/application/push/use-push-registration';
 import { useLiveUpdates } from '@/application/realtime/use-live-updates';
 import { useServices } from '@/application/services';
 import { restoreSession } from '@/application/session';
 import { useConnectivityTracking } from '@/application/use-connectivity-tracking';
 import { useSessionRenewal } from '@/application/use-session-renewal';
 import { colors, ToastHost } from '@/design-system';
+import { AlertRouter } from '@/features/alarm/alert-router';
 import { useSessionStore } from '@/store/session-store';
 
 import { useStackOptions } from './use-stack-options';
 
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.background } };
 
+// One id for every Event, so that the stack never holds two Alarm Screens.
+const getAlarmScreenId = () => 'alarm';
+
 /** The work that runs on every screen while a user is signed in. */
 function SignedInEffects() {
   useSessionRenewal();
   useLiveUpdates();
+  usePushRegistration();
+  useRefreshPresence();
   return null;
 }
 
@@ -39,15 +47,22 @@ export function RootLayout() {
     <ThemeProvider value={theme}>
       <StatusBar style="light" />
       <ToastHost>
-        {/* Routes outside both groups, such as the Alarm Screen, open with or without a session. */}
-        <Stack screenOptions={stackOptions}>
-          <Stack.Protected guard={isSignedIn}>
-            <Stack.Screen name="(signed-in)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!isSignedIn}>
-            <Stack.Screen name="(signed-out)" />
-          </Stack.Protected>
-        </Stack>
+        <AlertRouter>
+          {/* Routes outside both groups, such as the Alarm Screen, open with or without a session. */}
+          <Stack screenOptions={stackOptions}>
+            <Stack.Protected guard={isSignedIn}>
+              <Stack.Screen name="(signed-in)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!isSignedIn}>
+              <Stack.Screen name="(signed-out)" />
+            </Stack.Protected>
+            <Stack.Screen
+              name="alarm/[eventId]"
+              dangerouslySingular={getAlarmScreenId}
+              options={{ animation: 'none', gestureEnabled: false }}
+            />
+          </Stack>
+        </AlertRouter>
         {isSignedIn && <SignedInEffects />}
       </ToastHost>
     </ThemeProvider>

@@ -1,0 +1,50 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import type { PushTokenRequest } from '@/models';
+import { useSessionStore } from '@/store/session-store';
+
+import { deliveryChannelsKey } from '../queries/delivery-queries';
+import { usePushPermissionQuery } from '../queries/permission-queries';
+import { useServices } from '../services';
+import { useApi } from '../use-api';
+
+export const pushRegistrationKey = ['pushRegistration'];
+
+/**
+ * Keeps the push token of the session equal to the phone's. While notifications are off the token
+ * is removed, so that the server sends alarms by e-mail.
+ */
+export function usePushRegistration(): void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { pushNotifications } = useServices();
+  const sessionToken = useSessionStore((state) => state.token);
+  const permissionStatus = usePushPermissionQuery().data?.status;
+  const [changedToken, setChangedToken] = useState<PushTokenRequest>();
+
+  useEffect(() => pushNotifications.subscribeToTokenChanges(setChangedToken), [pushNotifications]);
+
+  async function updateRegistration() {
+    const isGranted = permissionStatus === 'granted';
+    if (isGranted) {
+      const body = changedToken ?? (await pushNotifications.getToken());
+      await api.sendRequest('PUT /v1/me/push-token', { body });
+    } else {
+      await api.sendRequest('DELETE /v1/me/push-token', {});
+    }
+    await queryClient.cancelQueries({ queryKey: deliveryChannelsKey });
+    await queryClient.invalidateQueries({ queryKey: deliveryChannelsKey });
+    return isGranted;
+  }
+
+  useQuery({
+    enabled: permissionStatus !== undefined,
+    queryKey: [...pushRegistrationKey, sessionToken, permissionStatus, changedToken],
+    queryFn: updateRegistration,
+    retry: true,
+    // An earlier key that returns, as when notifications are turned on again, must run again.
+    gcTime: 0,
+    meta: { isLocal: true },
+  });
+}

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { createContext, useState, type ReactNode } from 'react';
+
+import { usePushListener } from '@/application/push/use-push-listener';
+import type { PushData } from '@/models';
+import { selectHome } from '@/store/preferences-store';
+import { useIsSignedIn } from '@/store/session-store';
+
+import { convertPush, type Alarm } from './alarm';
+import { getPushRoute } from './push-route';
+import { useAlarmNavigation } from './use-alarm-navigation';
+
+/** By Event id. Kept outside the query cache, which a refused session empties. */
+export const PushedAlarmsContext = createContext<Record<string, Alarm>>({});
+
+function addAlarm(alarms: Record<string, Alarm>, alarm: Alarm): Record<string, Alarm> {
+  const isOutdated = alarm.notificationSequence < (alarms[alarm.id]?.notificationSequence ?? 0);
+  return isOutdated ? alarms : { ...alarms, [alarm.id]: alarm };
+}
+
+/** Opens the screen of each tapped push, and the Alarm Screen for each new alarm. */
+export function AlertRouter({ children }: { children: ReactNode }) {
+  const isSignedIn = useIsSignedIn();
+  const { openAlarm, presentAlarm } = useAlarmNavigation();
+  const [pushedAlarms, setPushedAlarms] = useState<Record<string, Alarm>>({});
+
+  function openTappedPush(data: PushData, alarm: Alarm | undefined) {
+    if (isSignedIn && data.homeId) selectHome(data.homeId);
+    if (data.kind === 'alarm' && data.eventId) openAlarm(data.eventId, alarm);
+    else if (isSignedIn) router.navigate(getPushRoute(data));
+  }
+
+  usePushListener(({ data, wasTapped }) => {
+    const alarm = convertPush(data);
+    if (alarm) setPushedAlarms((alarms) => addAlarm(alarms, alarm));
+
+    if (wasTapped) openTappedPush(data, alarm);
+    else if (alarm) presentAlarm(alarm);
+  });
+
+  return <PushedAlarmsContext value={pushedAlarms}>{children}</PushedAlarmsContext>;
+}

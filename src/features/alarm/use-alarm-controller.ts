@@ -1,0 +1,59 @@
+import { router, type Href } from 'expo-router';
+import { useState } from 'react';
+
+import { closeScreen } from '@/application/navigation';
+import { useAnnouncement } from '@/application/use-announcement';
+
+import { getAlarmView } from './alarm-view-model';
+import { useAcknowledgement } from './use-acknowledgement';
+import { useAlarmData } from './use-alarm-data';
+import type { EmergencyCall } from './use-emergency-call';
+import { usePhoneSignal } from './use-phone-signal';
+
+export function useAlarmController(eventId: string, call: EmergencyCall) {
+  const data = useAlarmData(eventId);
+  const { alarm, context, homeName } = data;
+  const view = alarm && getAlarmView(alarm, context);
+  const acknowledgeAlarm = useAcknowledgement(alarm);
+
+  // A mute lasts until the next notification, but nothing makes the phone sound over a call.
+  const [mutedSequence, setMutedSequence] = useState<number>();
+  const isMuted = call.mayBeInCall || mutedSequence === alarm?.notificationSequence;
+  usePhoneSignal(alarm, view?.stage === 'sounding' && !isMuted);
+  useAnnouncement(view && [view.title, alarm.room, homeName].filter(Boolean).join('. '));
+
+  function toggleMute() {
+    call.endCall();
+    setMutedSequence(isMuted ? undefined : alarm?.notificationSequence);
+  }
+
+  function closeAlarm() {
+    if (context.outage === 'signedOut') router.dismissTo('/sign-in');
+    else closeScreen();
+  }
+
+  function openScreen(href: Href) {
+    closeScreen();
+    router.navigate(href);
+  }
+
+  // TalkBack and keyboards activate a control without a touch.
+  const addAcknowledgement = (action: () => void) => () => {
+    acknowledgeAlarm();
+    action();
+  };
+
+  return {
+    ...data,
+    view,
+    call,
+    isMuted,
+    acknowledgeAlarm,
+    openScreen,
+    toggleMute: addAcknowledgement(toggleMute),
+    closeAlarm: addAcknowledgement(closeAlarm),
+    startCall: addAcknowledgement(call.startCall),
+  };
+}
+
+export type AlarmController = ReturnType<typeof useAlarmController>;

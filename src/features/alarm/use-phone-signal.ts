@@ -1,0 +1,25 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+
+import { useServices } from '@/application/services';
+import { useIsInForeground } from '@/application/use-is-in-foreground';
+import { isHazard } from '@/models/hazard';
+
+import type { Alarm } from './alarm';
+
+/** Keeps the screen on while `alarm` is an open hazard, and sounds the phone if `shouldSound`. */
+export function usePhoneSignal(alarm: Alarm | undefined, shouldSound: boolean): void {
+  const { alarmSignal } = useServices();
+  const isFocused = useIsFocused();
+  const isVisible = useIsInForeground() && isFocused;
+  const hazard =
+    isVisible && alarm && !alarm.endedAt && isHazard(alarm.type) ? alarm.type : undefined;
+
+  useEffect(() => {
+    if (hazard) return alarmSignal.keepScreenAwake();
+  }, [alarmSignal, hazard]);
+
+  useEffect(() => {
+    if (hazard && shouldSound) return alarmSignal.startSignal(hazard);
+  }, [alarmSignal, hazard, shouldSound]);
+}
