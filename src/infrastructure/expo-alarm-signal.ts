@@ -7,10 +7,11 @@ import coSound from '@/assets/sounds/co_alarm.wav';
 import smokeSound from '@/assets/sounds/smoke_alarm.wav';
 import waterSound from '@/assets/sounds/water_alarm.wav';
 
-const KEEP_AWAKE_TAG = 'alarm';
 const VIBRATION_PATTERN_MS = [500, 1000];
 
 const sounds = { smoke: smokeSound, co: coSound, leak: waterSound, freeze: waterSound };
+
+let keepAwakeCount = 0;
 
 export const expoAlarmSignal: AlarmSignal = {
   startSignal(hazard) {
@@ -28,7 +29,10 @@ export const expoAlarmSignal: AlarmSignal = {
   },
 
   keepScreenAwake() {
-    void activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG);
+    // Each caller has its own tag, so that one does not release the lock of another.
+    keepAwakeCount += 1;
+    const tag = `larum-${keepAwakeCount}`;
+    void activateKeepAwakeAsync(tag);
+    return () => void deactivateKeepAwake(tag);
   },
 };

@@ -63,7 +63,7 @@ export const readiness = {
       detail: 'Alarms stay quiet while it is on',
       badge: 'Off',
       instruction: 'Open Notifications and turn on Critical Alerts.',
-      instruction_android: 'Turn on “Override Do Not Disturb”, and leave the sound on.',
+      androidInstruction: 'Turn on “Override Do Not Disturb”, and leave the sound on.',
     },
     locationUndetermined: {
       risk: 'We can’t tell when you’re home',
@@ -82,7 +82,7 @@ export const readiness = {
       detail: 'Location is switched off on this phone',
       badge: 'Off',
       instruction: 'Turn on Location Services under Privacy & Security.',
-      instruction_android: 'Swipe down from the top of the screen and turn on Location.',
+      androidInstruction: 'Swipe down from the top of the screen and turn on Location.',
     },
     locationApproximate: {
       risk: 'We can’t tell when you’re home',
@@ -95,7 +95,7 @@ export const readiness = {
       detail: 'We only notice you’ve left while Larum is open',
       badge: 'Limited',
       instruction: 'Choose Always. Larum then checks “home” or “away” even when closed.',
-      instruction_android:
+      androidInstruction:
         'Choose “Allow all the time”. Larum then checks “home” or “away” even when closed.',
     },
     backgroundDenied: {
@@ -103,7 +103,7 @@ export const readiness = {
       detail: 'We only notice you’ve left while Larum is open',
       badge: 'Limited',
       instruction: 'Open Location and choose Always.',
-      instruction_android: 'Open Permissions, then Location, and choose “Allow all the time”.',
+      androidInstruction: 'Open Permissions, then Location, and choose “Allow all the time”.',
     },
     noDevices: {
       risk: 'Nothing is watching this home',

@@ -82,6 +82,11 @@ export function summarizeChecks(checks: ReadinessCheck[], isChecking: boolean) {
   return { tone, eyebrow, ...t(`readiness.summary.${state}`, { returnObjects: true }) };
 }
 
+function getInstruction(issue: ReadinessIssue): string {
+  const texts = t(`readiness.issues.${issue}`, { returnObjects: true });
+  return Platform.OS === 'android' && 'androidInstruction' in texts ? texts.androidInstruction : texts.instruction;
+}
+
 interface NextStep {
   instruction: string;
   fix?: Fix;
@@ -92,10 +97,7 @@ interface NextStep {
 export function getNextStep(checks: ReadinessCheck[], role: Role): NextStep | undefined {
   const steps = listIssues(checks).map(({ issue, fix, subjectId, isOwnerOnly }): NextStep => {
     if (isOwnerOnly && role !== 'owner') return { instruction: t('readiness.askOwner') };
-    const instruction = t(`readiness.issues.${issue}.instruction`, {
-      context: Platform.OS as string,
-    });
-    return { instruction, fix, subjectId };
+    return { instruction: getInstruction(issue), fix, subjectId };
   });
   return steps.find(({ fix }) => fix) ?? steps[0];
 }

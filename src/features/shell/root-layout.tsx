@@ -12,6 +12,7 @@ import { useConnectivityTracking } from '@/application/use-connectivity-tracking
 import { useSessionRenewal } from '@/application/use-session-renewal';
 import { colors, ToastHost } from '@/design-system';
 import { AlertRouter } from '@/features/alarm/alert-router';
+import { usePurchaseSync } from '@/features/subscription/use-purchase-sync';
 import { useSessionStore } from '@/store/session-store';
 
 import { useStackOptions } from './use-stack-options';
@@ -27,6 +28,7 @@ function SignedInEffects() {
   useLiveUpdates();
   usePushRegistration();
   useRefreshPresence();
+  usePurchaseSync();
   return null;
 }
 
