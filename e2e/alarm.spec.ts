@@ -1,7 +1,11 @@
 import { devServer, expect, signInSample, test } from './fixtures';
 import { getAlarmScreen } from './support/alarm-screen';
 
-test('a smoke alarm sends a push, opens the Alarm Screen and logs an Event', async ({ page, openApp, waitForPushToken }) => {
+test('a smoke alarm sends a push, opens the Alarm Screen and logs an Event', async ({
+  page,
+  openApp,
+  waitForPushToken,
+}) => {
   const account = await signInSample('owner');
   const home = await account.getFirstHome();
   const device = await home.getDevice('smokeCo');
@@ -14,14 +18,21 @@ test('a smoke alarm sends a push, opens the Alarm Screen and logs an Event', asy
     await expect(page.getByTestId('system-banner')).toContainText(`Smoke alarm: ${device.room}`);
     await expect(getAlarmScreen(page).getByRole('heading', { name: 'Smoke' })).toBeVisible();
     await expect(getAlarmScreen(page).getByText(device.room)).toBeVisible();
-    const openEvents = (await home.listEvents()).filter(({ type, endedAt }) => type === 'smoke' && !endedAt);
+    const openEvents = (await home.listEvents()).filter(
+      ({ type, endedAt }) => type === 'smoke' && !endedAt,
+    );
     expect(openEvents).toMatchObject([{ deviceId: device.id, severity: 'alarm' }]);
   } finally {
     await device.clearHazard('smoke');
   }
 });
 
-test('a contact gets exactly one message when no member is at home', async ({ page, account, home, openApp }) => {
+test('a contact gets exactly one message when no member is at home', async ({
+  page,
+  account,
+  home,
+  openApp,
+}) => {
   const device = await home.pairDevice('smokeCo');
   const contact = await home.addContact({ hazards: ['smoke'] });
   await openApp({ account, controls: { location: 'away' } });
@@ -33,10 +44,19 @@ test('a contact gets exactly one message when no member is at home', async ({ pa
   await expect(getAlarmScreen(page).getByText('Smoke alarm stopped')).toBeVisible();
 
   const messages = await devServer.listMessages({ recipient: contact.phone });
-  expect(messages).toMatchObject([{ channel: 'sms', body: expect.stringContaining('Do not go in') }]);
+  expect(messages).toMatchObject([
+    { channel: 'sms', body: expect.stringContaining('Do not go in') },
+  ]);
 });
 
-test('a member whose notifications are off gets the alarm by e-mail', async ({ page, account, home, openApp, setControls, waitForPushToken }) => {
+test('a member whose notifications are off gets the alarm by e-mail', async ({
+  page,
+  account,
+  home,
+  openApp,
+  setControls,
+  waitForPushToken,
+}) => {
   const device = await home.pairDevice('smokeCo');
   await openApp({ account });
   await waitForPushToken();
@@ -46,7 +66,9 @@ test('a member whose notifications are off gets the alarm by e-mail', async ({ p
 
   await device.raiseHazard('smoke');
 
-  await expect.poll(() => devServer.listMessages({ recipient: account.email, channel: 'email' })).toHaveLength(1);
+  await expect
+    .poll(() => devServer.listMessages({ recipient: account.email, channel: 'email' }))
+    .toHaveLength(1);
 });
 
 test('signing in during an alarm shows the alarm', async ({ page, account, home, openApp }) => {
@@ -63,7 +85,12 @@ test('signing in during an alarm shows the alarm', async ({ page, account, home,
   await expect(page.getByRole('button', { name: 'Open alarm' })).toBeVisible();
 });
 
-test('a more urgent alarm replaces the Alarm Screen without stacking a second one', async ({ page, account, home, openApp }) => {
+test('a more urgent alarm replaces the Alarm Screen without stacking a second one', async ({
+  page,
+  account,
+  home,
+  openApp,
+}) => {
   const detector = await home.pairDevice('leakFreeze');
   const smokeAlarm = await home.pairDevice('smokeCo');
   await detector.raiseHazard('leak');
@@ -77,14 +104,22 @@ test('a more urgent alarm replaces the Alarm Screen without stacking a second on
   await expect(getAlarmScreen(page)).toHaveCount(0);
 });
 
-test('the Alarm Screen stays open when the session is revoked', async ({ page, account, home, openApp }) => {
+test('the Alarm Screen stays open when the session is revoked', async ({
+  page,
+  account,
+  home,
+  openApp,
+}) => {
   const device = await home.pairDevice('smokeCo');
   await device.raiseHazard('smoke');
   await openApp({ account });
   await expect(getAlarmScreen(page).getByText('Get everyone outside now')).toBeVisible();
 
   const { password } = account;
-  await account.sendRequest('PUT', '/v1/me/password', { currentPassword: password, newPassword: password });
+  await account.sendRequest('PUT', '/v1/me/password', {
+    currentPassword: password,
+    newPassword: password,
+  });
 
   await expect(page.getByText(/You’re signed out/)).toBeVisible();
   await expect(getAlarmScreen(page).getByText('Get everyone outside now')).toBeVisible();

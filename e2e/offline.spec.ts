@@ -4,12 +4,21 @@ import { expect, test } from './fixtures';
 import { getAlarmScreen } from './support/alarm-screen';
 
 async function waitUntilCached(page: Page, text: string) {
-  await expect.poll(() => page.evaluate(() => localStorage.getItem('larum-query-cache'))).toContain(text);
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('larum-query-cache')))
+    .toContain(text);
 }
 
-const getOfflineBar = (page: Page) => page.getByText('Offline — data may be old').filter({ visible: true });
+const getOfflineBar = (page: Page) =>
+  page.getByText('Offline — data may be old').filter({ visible: true });
 
-test('a start in airplane mode shows cached devices with Test disabled', async ({ page, account, home, openApp, setControls }) => {
+test('a start in airplane mode shows cached devices with Test disabled', async ({
+  page,
+  account,
+  home,
+  openApp,
+  setControls,
+}) => {
   const device = await home.pairDevice('smokeCo');
   await openApp({ account });
   await waitUntilCached(page, device.serial);
@@ -22,7 +31,13 @@ test('a start in airplane mode shows cached devices with Test disabled', async (
   await expect(page.getByRole('button', { name: 'Test alarm' })).toBeDisabled();
 });
 
-test('a start in airplane mode keeps a cached alarm with Silence disabled', async ({ page, account, home, openApp, setControls }) => {
+test('a start in airplane mode keeps a cached alarm with Silence disabled', async ({
+  page,
+  account,
+  home,
+  openApp,
+  setControls,
+}) => {
   const device = await home.pairDevice('smokeCo');
   await device.raiseHazard('smoke');
   await openApp({ account });
@@ -39,7 +54,13 @@ test('a start in airplane mode keeps a cached alarm with Silence disabled', asyn
   await expect(page.getByRole('button', { name: 'Call emergency' })).toBeEnabled();
 });
 
-test('an alarm raised while the phone was offline opens on reconnection', async ({ page, account, home, openApp, setControls }) => {
+test('an alarm raised while the phone was offline opens on reconnection', async ({
+  page,
+  account,
+  home,
+  openApp,
+  setControls,
+}) => {
   const device = await home.pairDevice('leakFreeze');
   await openApp({ account, controls: { notificationPermission: 'denied' } });
   await expect(page.getByText('All clear')).toBeVisible();

@@ -13,7 +13,12 @@ test('holding Silence silences a smoke alarm', async ({ page, account, home, ope
   expect((await device.getDetails()).state).toBe('silenced');
 });
 
-test('Silence is disabled at 450 ppm of carbon monoxide', async ({ page, account, home, openApp }) => {
+test('Silence is disabled at 450 ppm of carbon monoxide', async ({
+  page,
+  account,
+  home,
+  openApp,
+}) => {
   const device = await home.pairDevice('smokeCo');
   await openApp({ account });
 
@@ -23,7 +28,12 @@ test('Silence is disabled at 450 ppm of carbon monoxide', async ({ page, account
   await expect(getAlarmScreen(page).getByRole('button', { name: 'Silence' })).toBeDisabled();
 });
 
-test('an invited member silences an alarm after the away warning', async ({ page, home, createAccount, openApp }) => {
+test('an invited member silences an alarm after the away warning', async ({
+  page,
+  home,
+  createAccount,
+  openApp,
+}) => {
   const member = await createAccount({ displayName: 'Sam' });
   await home.addMember(member);
   const device = await home.pairDevice('smokeCo');
@@ -35,5 +45,8 @@ test('an invited member silences an alarm after the away warning', async ({ page
   await page.getByRole('button', { name: 'Silence anyway' }).click();
 
   await expect(page.getByText(/You silenced it at/)).toBeVisible();
-  expect(await device.getLatestEvent('smoke')).toMatchObject({ phase: 'silenced', silencedBy: member.id });
+  expect(await device.getLatestEvent('smoke')).toMatchObject({
+    phase: 'silenced',
+    silencedBy: member.id,
+  });
 });

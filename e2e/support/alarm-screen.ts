@@ -9,6 +9,8 @@ export async function holdToSilence(page: Page) {
   const label = getAlarmScreen(page).getByText('Hold to silence');
   await label.hover();
   await page.mouse.down();
-  await expect.poll(async () => (await label.isHidden()) || page.getByRole('dialog').isVisible()).toBe(true);
+  await expect
+    .poll(async () => (await label.isHidden()) || page.getByRole('dialog').isVisible())
+    .toBe(true);
   await page.mouse.up();
 }

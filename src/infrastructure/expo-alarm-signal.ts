@@ -15,13 +15,19 @@ let keepAwakeCount = 0;
 
 export const expoAlarmSignal: AlarmSignal = {
   startSignal(hazard) {
-    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+    let isStopped = false;
     const player = createAudioPlayer(sounds[hazard]);
     player.loop = true;
-    player.play();
+    // Playback waits for the mode, because the silent switch would otherwise mute its start.
+    void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' }).finally(
+      () => {
+        if (!isStopped) player.play();
+      },
+    );
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
 
     return () => {
+      isStopped = true;
       Vibration.cancel();
       player.pause();
       player.release();

@@ -84,7 +84,9 @@ export function summarizeChecks(checks: ReadinessCheck[], isChecking: boolean) {
 
 function getInstruction(issue: ReadinessIssue): string {
   const texts = t(`readiness.issues.${issue}`, { returnObjects: true });
-  return Platform.OS === 'android' && 'androidInstruction' in texts ? texts.androidInstruction : texts.instruction;
+  return Platform.OS === 'android' && 'androidInstruction' in texts
+    ? texts.androidInstruction
+    : texts.instruction;
 }
 
 interface NextStep {

@@ -1,0 +1,107 @@
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { ApiError } from '@/application/services/api-transport';
+import type { DeviceEvent } from '@/models';
+import { buildAlarm, buildDevice } from '@dev/in-memory-api/builders';
+import { setControls } from '@dev/stand-ins/controls';
+import { advanceTime, renderApp } from '@dev/testing/render-app';
+
+const OFFLINE_TEXT = 'Offline — data may be old';
+const REQUEST_TIMEOUT_MS = 10_000;
+const CACHE_WRITE_DELAY_MS = 3_000;
+
+const device = buildDevice('smokeCo');
+const smoke = buildAlarm(device, 'smoke');
+
+async function runOnlineSession(events: DeviceEvent[] = []) {
+  const { unmount } = renderApp({ devices: [device], events });
+  await screen.findByLabelText(/^Smoke alarm, Kitchen/, { includeHiddenElements: true });
+  await advanceTime(CACHE_WRITE_DELAY_MS);
+  unmount();
+}
+
+describe('a cold start without a network', () => {
+  const startOffline = () => renderApp({ devices: [device], controls: { network: 'offline' } });
+
+  it('shows the cached devices under the offline bar', async () => {
+    await runOnlineSession();
+
+    startOffline();
+
+    expect(await screen.findByLabelText(/^Smoke alarm, Kitchen/)).toBeVisible();
+    expect(screen.getByText(OFFLINE_TEXT)).toBeVisible();
+  });
+
+  it('keeps a cached alarm with its commands disabled', async () => {
+    await runOnlineSession([smoke]);
+    startOffline();
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Open alarm' }));
+
+    expect(await screen.findByRole('button', { name: 'Silence' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Mark resolved' })).toBeDisabled();
+  });
+
+  it('never sounds for a cached alarm that has ended since', async () => {
+    await runOnlineSession([smoke]);
+    const { services } = startOffline();
+    await screen.findByRole('button', { name: 'Open alarm' });
+
+    act(() => setControls({ network: 'online' }));
+    await screen.findByText('All clear');
+
+    expect(services.alarmSignal.startSignal).not.toHaveBeenCalled();
+  });
+});
+
+describe('a server slower than the request timeout', () => {
+  async function startWithSlowServer() {
+    await runOnlineSession();
+    const timeout = new ApiError({ code: 'unreachable', message: 'request timed out' });
+    const sendRequest = () =>
+      new Promise<never>((_, reject) => setTimeout(() => reject(timeout), REQUEST_TIMEOUT_MS));
+    renderApp({ services: { apiTransport: { sendRequest } } });
+    await screen.findByLabelText(/^Smoke alarm, Kitchen/);
+  }
+
+  it('is not shown as all clear while requests are pending', async () => {
+    await startWithSlowServer();
+
+    expect(screen.queryByText('All clear')).toBeNull();
+  });
+
+  it('counts as offline after the timeout', async () => {
+    await startWithSlowServer();
+
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText(OFFLINE_TEXT)).toBeVisible();
+  });
+});
+
+describe('an alarm raised while the socket is down', () => {
+  async function raiseAlarmInGap() {
+    const app = renderApp({ devices: [device] });
+    await screen.findByText('All clear');
+    act(() => app.api.realtime.setAvailable(false));
+    await advanceTime(100);
+    app.api.emitEvent(smoke);
+    return app;
+  }
+
+  it('opens at the next poll', async () => {
+    const { getPathname } = await raiseAlarmInGap();
+
+    await advanceTime(5_000);
+
+    await waitFor(() => expect(getPathname()).toBe(`/alarm/${smoke.id}`));
+  });
+
+  it('opens on reconnection, before the next poll', async () => {
+    const { api, getPathname } = await raiseAlarmInGap();
+
+    act(() => api.realtime.setAvailable(true));
+
+    await waitFor(() => expect(getPathname()).toBe(`/alarm/${smoke.id}`), { timeout: 1_000 });
+  });
+});
