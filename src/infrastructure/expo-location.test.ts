@@ -1,3 +1,5 @@
+import { unregisterTaskAsync } from 'expo-task-manager';
+
 import { expoLocation, GEOFENCE_TASK_NAME } from './expo-location';
 
 jest.mock('expo-location', () => ({
@@ -7,9 +9,11 @@ jest.mock('expo-location', () => ({
   hasServicesEnabledAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   startGeofencingAsync: jest.fn(),
-  stopGeofencingAsync: jest.fn(),
 }));
-jest.mock('expo-task-manager', () => ({ isTaskRegisteredAsync: () => true }));
+jest.mock('expo-task-manager', () => ({
+  isTaskRegisteredAsync: () => true,
+  unregisterTaskAsync: jest.fn(),
+}));
 jest.useFakeTimers();
 
 const location = jest.requireMock('expo-location');
@@ -54,5 +58,5 @@ it('identifies each region by its home id', async () => {
 it('stops monitoring for an empty list', async () => {
   await expoLocation.setGeofences([]);
 
-  expect(location.stopGeofencingAsync).toHaveBeenCalledWith(GEOFENCE_TASK_NAME);
+  expect(unregisterTaskAsync).toHaveBeenCalledWith(GEOFENCE_TASK_NAME);
 });

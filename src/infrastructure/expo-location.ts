@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { isTaskRegisteredAsync } from 'expo-task-manager';
+import { isTaskRegisteredAsync, unregisterTaskAsync } from 'expo-task-manager';
 
 import type { LocationPermission, LocationService } from '@/application/services/location';
 
@@ -66,7 +66,8 @@ export const expoLocation: LocationService = {
       }));
       await Location.startGeofencingAsync(GEOFENCE_TASK_NAME, regions);
     } else if (await isTaskRegisteredAsync(GEOFENCE_TASK_NAME)) {
-      await Location.stopGeofencingAsync(GEOFENCE_TASK_NAME);
+      // On Android, `stopGeofencingAsync` rejects once background permission is revoked.
+      await unregisterTaskAsync(GEOFENCE_TASK_NAME);
     }
   },
 };

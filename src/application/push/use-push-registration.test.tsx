@@ -46,10 +46,17 @@ it('registers again for a new session', async () => {
   await waitForTokens(api, ['test-push-token', 'test-push-token']);
 });
 
-it('removes the token while notifications are denied', async () => {
-  const { api } = renderApp({ controls: { notificationPermission: 'denied' } });
+it.each([
+  ['granted', false],
+  ['undetermined', true],
+  ['denied', true],
+] as const)(
+  'registers the permission %s as notificationsBlocked %s',
+  async (notificationPermission, expected) => {
+    const { api } = renderApp({ controls: { notificationPermission } });
 
-  await waitFor(() => expect(api.listRequests('DELETE /v1/me/push-token')).toHaveLength(1));
+    await waitForTokens(api, ['test-push-token']);
 
-  expect(listTokens(api)).toEqual([]);
-});
+    expect(api.listRequests(REGISTRATION_ROUTE)[0]?.body.notificationsBlocked).toBe(expected);
+  },
+);

@@ -12,8 +12,8 @@ import { useApi } from '../use-api';
 export const pushRegistrationKey = ['pushRegistration'];
 
 /**
- * Keeps the push token of the session equal to the phone's. While notifications are off the token
- * is removed, so that the server sends alarms by e-mail.
+ * Keeps the push token of the session equal to the phone's. The server also learns when
+ * notifications are off, and then sends alarms by e-mail too.
  */
 export function usePushRegistration(): void {
   const api = useApi();
@@ -26,16 +26,12 @@ export function usePushRegistration(): void {
   useEffect(() => pushNotifications.subscribeToTokenChanges(setChangedToken), [pushNotifications]);
 
   async function updateRegistration() {
-    const isGranted = permissionStatus === 'granted';
-    if (isGranted) {
-      const body = changedToken ?? (await pushNotifications.getToken());
-      await api.sendRequest('PUT /v1/me/push-token', { body });
-    } else {
-      await api.sendRequest('DELETE /v1/me/push-token', {});
-    }
+    const token = changedToken ?? (await pushNotifications.getToken());
+    const body = { ...token, notificationsBlocked: permissionStatus !== 'granted' };
+    await api.sendRequest('PUT /v1/me/push-token', { body });
     await queryClient.cancelQueries({ queryKey: deliveryChannelsKey });
     await queryClient.invalidateQueries({ queryKey: deliveryChannelsKey });
-    return isGranted;
+    return body;
   }
 
   useQuery({
