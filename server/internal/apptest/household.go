@@ -3,6 +3,7 @@ package apptest
 import (
 	"crypto/rand"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -106,4 +107,23 @@ func (h *Household) RemoveLastMember(tb testing.TB) {
 	tb.Helper()
 	members := Decode[api.MembershipList](tb, h.Owner.Get(tb, BuildHomePath(h.HomeID, "/members"))).Items
 	h.Owner.Delete(tb, BuildHomePath(h.HomeID, "/members/"+members[len(members)-1].ID.String())).RequireSuccess(tb)
+}
+
+// WaitForPushTitles is WaitForPushes for the titles only.
+func (s *Server) WaitForPushTitles(tb testing.TB) []string {
+	tb.Helper()
+	var titles []string
+	for _, push := range s.WaitForPushes(tb) {
+		titles = append(titles, push.Title)
+	}
+	return titles
+}
+
+// RunJobAfter advances the clock and runs a job. It first waits for the deliveries, because a lease
+// that the advance expires would be sent twice.
+func (s *Server) RunJobAfter(tb testing.TB, delay time.Duration, name string) {
+	tb.Helper()
+	s.WaitForDeliveries(tb)
+	s.Clock.Advance(delay)
+	s.RunJob(tb, name)
 }

@@ -33,7 +33,9 @@ func DialSocket(tb testing.TB, baseURL string) *Socket {
 	require.NoError(tb, err)
 	require.NoError(tb, response.Body.Close())
 	tb.Cleanup(func() { _ = connection.Close() })
-	return &Socket{connection: connection}
+	socket := &Socket{connection: connection}
+	socket.ReadFrame(tb, `0{"sid":`)
+	return socket
 }
 
 // ConnectSocket returns an authenticated socket of user on this instance.

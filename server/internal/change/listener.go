@@ -24,6 +24,9 @@ const (
 	idleTimeout = 5 * time.Second
 )
 
+// ListenerApplicationName identifies the connection of the listener in pg_stat_activity.
+const ListenerApplicationName = "larum-listener"
+
 // Handler receives the kind and the JSON data of a change. It must not block.
 type Handler func(kind Kind, data string)
 
@@ -105,7 +108,9 @@ func (l *Listener) Run(ctx context.Context) {
 func (l *Listener) listen(ctx context.Context) error {
 	connectCtx, cancel := context.WithTimeout(ctx, idleTimeout)
 	defer cancel()
-	connection, err := pgx.ConnectConfig(connectCtx, l.config)
+	config := l.config.Copy()
+	config.RuntimeParams["application_name"] = ListenerApplicationName
+	connection, err := pgx.ConnectConfig(connectCtx, config)
 	if err != nil {
 		return fmt.Errorf("connect: %w", err)
 	}

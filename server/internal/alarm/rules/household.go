@@ -71,6 +71,7 @@ func (h *Household) addressMembers(notice *Notice, content pushContent, now time
 		Kind: content.kind, HomeID: &h.HomeID, HomeName: &h.Name, HomeAddress: h.Address,
 		DeviceID: &event.DeviceID, DeviceName: &notice.Device.Name, Room: &notice.Device.Room,
 		EventID: &event.ID, EventType: &event.Type, StartedAt: &event.StartedAt,
+		NotificationSequence: new(strconv.Itoa(event.NotificationSequence)),
 	}
 	if event.CoPpm != nil {
 		data.CoPpm = new(strconv.Itoa(*event.CoPpm))
