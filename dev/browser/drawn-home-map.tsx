@@ -3,28 +3,42 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 
 import type { HomeMapProps } from '@/application/services/home-map';
+import type { Coordinates } from '@/application/services/location';
 import { HomePin } from '@/components/home-pin';
 import { sizes, tones } from '@/design-system';
 
-import { sampleHomeCoordinates as origin } from '../stand-ins/location';
+import { sampleHomeCoordinates } from '../stand-ins/location';
 
 const PIXELS_PER_METER = 0.54;
 const PIXELS_PER_LATITUDE = 111_320 * PIXELS_PER_METER;
-const PIXELS_PER_LONGITUDE = PIXELS_PER_LATITUDE * Math.cos((origin.lat * Math.PI) / 180);
+const PIXELS_PER_LONGITUDE =
+  PIXELS_PER_LATITUDE * Math.cos((sampleHomeCoordinates.lat * Math.PI) / 180);
 const ROAD_COLOR = '#2F363F';
 
-/** A drawing of the streets around the sample home, in place of react-native-maps. */
+/** The distance of `pin` from `origin`, in pixels to the right and down. */
+function getPixelOffset(pin: Coordinates, origin: Coordinates) {
+  return {
+    x: (pin.lon - origin.lon) * PIXELS_PER_LONGITUDE,
+    y: (origin.lat - pin.lat) * PIXELS_PER_LATITUDE,
+  };
+}
+
+/** A drawing of streets that keeps the pin in view, in place of react-native-maps. */
 export function DrawnHomeMap({ pin, radiusM, onPinChange }: HomeMapProps) {
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
-  const point = pin && {
-    x: width / 2 + (pin.lon - origin.lon) * PIXELS_PER_LONGITUDE,
-    y: height / 2 - (pin.lat - origin.lat) * PIXELS_PER_LATITUDE,
-  };
+  const [origin, setOrigin] = useState(pin ?? sampleHomeCoordinates);
+  const offset = pin && getPixelOffset(pin, origin);
+  const point = offset && { x: width / 2 + offset.x, y: height / 2 + offset.y };
 
-  function movePin({ nativeEvent }: GestureResponderEvent) {
+  const isPinOutOfView =
+    offset && (Math.abs(offset.x) > width / 2 || Math.abs(offset.y) > height / 2);
+  if (isPinOutOfView) setOrigin(pin);
+
+  function movePin({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) {
+    if (locationX <= 0 || locationX >= width || locationY <= 0 || locationY >= height) return;
     onPinChange({
-      lat: origin.lat - (nativeEvent.locationY - height / 2) / PIXELS_PER_LATITUDE,
-      lon: origin.lon + (nativeEvent.locationX - width / 2) / PIXELS_PER_LONGITUDE,
+      lat: origin.lat - (locationY - height / 2) / PIXELS_PER_LATITUDE,
+      lon: origin.lon + (locationX - width / 2) / PIXELS_PER_LONGITUDE,
     });
   }
 

@@ -35,8 +35,10 @@ export const homeRoutes = {
       invitedEmail: body.email,
       invitationExpiresAt: addDays(new Date(), 7).toISOString(),
     }),
-  'DELETE /v1/homes/{homeId}/members/{membershipId}': ({ path }, { memberships }) =>
-    removeById(memberships, path.membershipId),
+  'DELETE /v1/homes/{homeId}/members/{membershipId}': ({ path }, { memberships, homes, user }) => {
+    if (getById(memberships, path.membershipId).userId === user.id) removeById(homes, path.homeId);
+    removeById(memberships, path.membershipId);
+  },
   'POST /v1/homes/{homeId}/members/{membershipId}/invitation': ({ path }, { memberships }) =>
     getById(memberships, path.membershipId),
   'POST /v1/invitations/acceptance': (_, { homes }) =>

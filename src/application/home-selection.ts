@@ -18,7 +18,7 @@ export function evictHome(queryClient: QueryClient, homeId: string): void {
   updateCachedData<Home[]>(queryClient, queryKeys.homes, (homes) =>
     homes.filter(({ id }) => id !== homeId),
   );
-  useSessionStore.setState({ isChoosingHome: true });
+  useSessionStore.setState({ isChoosingHome: true, lastOpenedHome: undefined });
   queryClient.removeQueries({ queryKey: queryKeys.home(homeId) });
   void queryClient.invalidateQueries({ queryKey: queryKeys.openAlarms });
 }

@@ -44,7 +44,7 @@ export async function endSession(
 ): Promise<void> {
   const user = queryClient.getQueryData<User>(queryKeys.user);
   const expiredEmail = status === 'expired' ? user?.email : undefined;
-  useSessionStore.setState({ status, token: undefined, expiredEmail });
+  useSessionStore.setState({ status, token: undefined, expiredEmail, lastOpenedHome: undefined });
   usePreferencesStore.setState({ selectedHomeId: undefined });
   queryClient.removeQueries();
   await Promise.all([

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,9 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  // A covered screen cannot show its dialog, so it would block the action without explanation.
+  const isFocused = useIsFocused();
+  usePreventRemove(hasUnsavedChanges && isFocused, ({ data }) => setBlockedAction(data.action));
 
   // A screen can close itself just before it renders as saved. That action then goes ahead.
   useEffect(() => {

@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import type { Home } from '@/models';
+
 interface SessionState {
   /** `expired` is signed out because the server refused the token. */
   status: 'restoring' | 'signedIn' | 'signedOut' | 'expired';
@@ -8,6 +10,8 @@ interface SessionState {
   expiredEmail?: string;
   /** True from sign-in, or from leaving a home, until the user picks a home. */
   isChoosingHome: boolean;
+  /** Kept so that the user can be told if this home is deleted or they are removed from it. */
+  lastOpenedHome?: Pick<Home, 'id' | 'name'>;
 }
 
 export const useSessionStore = create<SessionState>(() => ({

@@ -9,6 +9,10 @@ export const homes = {
     more: '{{count}} more',
     unconfirmed: 'last known',
   },
+  lost: {
+    title: 'You no longer get alarms from {{name}}',
+    message: 'The home was deleted, or you’re no longer a member of it.',
+  },
   empty: {
     title: 'No home yet',
     message: 'Set up your own home, or join one with the code from your invitation.',

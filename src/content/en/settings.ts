@@ -87,6 +87,15 @@ export const settings = {
         detail:
           'Every reading for 90 days, and hourly summaries for 2 years. A removed device’s readings go after 30 days.',
       },
+      messages: {
+        title: 'Messages',
+        detail: 'The text and address until it’s sent. Who was told stays with the alert.',
+      },
+      serials: {
+        title: 'An alarm’s age',
+        detail:
+          'Its replace-by date outlives your account, with no link to you, in case it’s resold.',
+      },
       presence: {
         title: 'Home or away',
         detail: 'Only whether you’re home right now. Your position never leaves this phone.',

@@ -10,6 +10,7 @@ import { Card, Text } from '@/design-system';
 
 import { HomeFields } from './home-fields';
 import { JoinHomeRow } from './join-home-row';
+import { LostHomeBanner } from './lost-home-banner';
 import { useCreateHomeController } from './use-create-home-controller';
 
 // The radius that the server gives every new home.
@@ -29,6 +30,7 @@ export function CreateHomeScreen() {
         <FormSubmit control={control} label={t('homes.create.action')} onPress={submitForm} />
       }
     >
+      {isFirstHome && <LostHomeBanner />}
       {isFirstHome && (
         <Card holdsRow>
           <JoinHomeRow />

@@ -23,6 +23,7 @@ import { selectHome } from '@/store/preferences-store';
 
 import { HomeCard } from './home-card';
 import { JoinHomeRow } from './join-home-row';
+import { LostHomeBanner } from './lost-home-banner';
 
 const openCreateHome = () => router.push('/homes/new');
 
@@ -91,6 +92,7 @@ export function HomesScreen() {
         queryClient.refetchQueries({ type: 'active', predicate: ({ meta }) => !meta?.isLocal })
       }
     >
+      <LostHomeBanner />
       <QueryContent query={homesQuery} skeleton={<ListSkeleton rowCount={2} />}>
         {(homes) => (homes.length === 0 ? <NoHomes /> : <HomeList homes={homes} />)}
       </QueryContent>

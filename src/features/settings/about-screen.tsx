@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import Bug from 'lucide-react-native/icons/bug';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -20,6 +22,8 @@ const dataCategories = [
   { name: 'homes', icon: House },
   { name: 'readings', icon: Activity },
   { name: 'presence', icon: MapPin },
+  { name: 'messages', icon: MessageSquare },
+  { name: 'serials', icon: CalendarClock },
   { name: 'crashes', icon: Bug },
   { name: 'wifi', icon: Wifi },
 ] as const;

@@ -6,9 +6,15 @@ import type { Contact, Membership, Subscription } from '@/models';
 
 const MAX_LISTED_NAMES = 3;
 
+/** The first word of `name`, or all of it if that word is an abbreviation such as "Dr.". */
+function shortenName(name: string): string {
+  const [firstWord = name] = name.split(' ');
+  return firstWord.endsWith('.') ? name : firstWord;
+}
+
 /** "Rosa and Dev", or "Rosa, Dev and 3 others". */
 function summarizeNames(fullNames: string[]): string {
-  const names = fullNames.map((name) => name.replace(/ .*/, ''));
+  const names = fullNames.map(shortenName);
   if (names.length <= MAX_LISTED_NAMES) return formatList(names);
 
   const listedNames = names.slice(0, MAX_LISTED_NAMES - 1);

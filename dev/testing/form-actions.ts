@@ -1,0 +1,13 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillForm(valuesByLabel: Record<string, string>): Promise<void> {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    const field = await screen.findByLabelText(label);
+    // The form validates asynchronously after a change.
+    await act(() => Promise.resolve(fireEvent.changeText(field, value)));
+  }
+}
