@@ -26,5 +26,8 @@ export function evictHome(queryClient: QueryClient, homeId: string): void {
 /** Returns a function that opens the Dashboard with no screen or filter left from another home. */
 export function useResetToDashboard(): () => void {
   const rootNavigation = useNavigation('/');
-  return () => rootNavigation.dispatch(CommonActions.reset({ routes: [{ name: '(signed-in)' }] }));
+  return () =>
+    rootNavigation.dispatch((state) =>
+      CommonActions.reset({ ...state, index: 0, routes: [{ name: '(signed-in)' }] }),
+    );
 }

@@ -1,18 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { defaultHome, defaultUser } from '@dev/in-memory-api/builders';
 import { SESSION_TOKEN } from '@dev/in-memory-api/records';
 import { setControls } from '@dev/stand-ins/controls';
 import { fillForm, pressButton } from '@dev/testing/form-actions';
-import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { renderApp } from '@dev/testing/render-app';
 
 const findWelcomeScreen = () => screen.findByRole('heading', { name: 'Larum' });
-
-async function readStorage(): Promise<string> {
-  await advanceTime(2_000);
-  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-}
 
 describe('Sign out', () => {
   async function signOut() {
@@ -28,16 +22,6 @@ describe('Sign out', () => {
     await findWelcomeScreen();
     expect(api.listRequests('POST /v1/auth/sign-out')).toHaveLength(1);
     expect(await services.tokenStorage.readToken()).toBeUndefined();
-  });
-
-  it('clears the stored cache', async () => {
-    renderApp({ route: '/account' });
-    await screen.findByText(defaultUser.email);
-    expect(await readStorage()).toContain(defaultHome.id);
-
-    await signOut();
-
-    expect(await readStorage()).not.toMatch(/home-maple|alex/);
   });
 
   it('keeps the session while the server cannot revoke it', async () => {

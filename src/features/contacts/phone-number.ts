@@ -8,7 +8,8 @@ import { normalizeText } from '@/application/forms';
  */
 export function convertToE164(text: string, regionCode: string | undefined): string | undefined {
   const defaultCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
-  const typedNumber = normalizeText(text).normalize('NFKC');
+  // The parser accepts brackets only after the plus sign, and people also write "(+44)".
+  const typedNumber = normalizeText(text).normalize('NFKC').replace(/^\(\+/, '+(');
   // Without `extract: false`, the first of two numbers, or a part of one, would be accepted.
   const number = parsePhoneNumberFromString(typedNumber, { defaultCountry, extract: false });
   return number?.isValid() && !number.ext ? number.number : undefined;

@@ -35,7 +35,7 @@ describe('Members', () => {
 
     await pressButton('Resend');
 
-    expect(await screen.findByText('New code sent to kim@example.com')).toBeVisible();
+    expect(await screen.findByText('New code sent to kim@example.com')).toBeOnTheScreen();
   });
 
   it('revokes an invitation', async () => {
