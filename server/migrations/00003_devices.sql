@@ -1,7 +1,7 @@
 -- +goose Up
 
--- Every message updates its device row. No column that a message changes is indexed, and half of
--- each page is free, so these updates are heap-only.
+-- Every message updates its device row. No column that an ordinary message changes is indexed, and
+-- half of each page is free, so these updates are heap-only.
 CREATE TABLE devices (
     id                       uuid PRIMARY KEY,
     home_id                  uuid NOT NULL REFERENCES homes ON DELETE CASCADE,
@@ -35,10 +35,13 @@ CREATE TABLE devices (
     co_ppm                   integer,
     -- The current run of readings on one side of each warning threshold; null while the air is good.
     tvoc_streak              jsonb,
-    co_streak                jsonb
+    co_streak                jsonb,
+    -- The oldest reading that arrived out of order and has not been evaluated for an episode.
+    replay_from              timestamptz
 ) WITH (fillfactor = 50);
 
 CREATE UNIQUE INDEX devices_by_serial ON devices (serial) WHERE removed_at IS NULL;
+CREATE INDEX devices_to_replay ON devices (replay_from) WHERE replay_from IS NOT NULL;
 CREATE INDEX devices_by_home ON devices (home_id);
 
 -- Outlives the device row and its home, so pairing a used device does not extend its life.

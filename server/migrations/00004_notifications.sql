@@ -3,7 +3,9 @@ CREATE TABLE push_tokens (
     id         uuid PRIMARY KEY,
     session_id uuid NOT NULL UNIQUE REFERENCES sessions ON DELETE CASCADE,
     token      text NOT NULL UNIQUE,
-    platform   text NOT NULL
+    platform   text NOT NULL,
+    -- Notifications are off on the phone. A gateway accepts its pushes, but they reach nobody.
+    is_blocked boolean NOT NULL DEFAULT false
 );
 
 -- A user without a row has every category enabled.

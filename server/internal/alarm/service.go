@@ -128,7 +128,9 @@ func (s *Service) updateDevice(ctx context.Context, serial string, deviceID uuid
 }
 
 // updateEvent passes the locked version of the Event in row to applyRule, or returns errEventClosed.
-func (s *Service) updateEvent(ctx context.Context, row *alarmdb.GetMemberEventRow, applyRule func(*rules.Transition, *device.Event) error) error {
+func (s *Service) updateEvent(
+	ctx context.Context, row *alarmdb.GetMemberEventRow, applyRule func(*rules.Transition, *device.Event) error,
+) error {
 	err := s.updateDevice(ctx, row.EventSource.Serial, row.Event.DeviceID, func(transition *rules.Transition) error {
 		event := transition.Facts.FindEvent(row.Event.Type)
 		if event == nil || event.ID != row.Event.ID {

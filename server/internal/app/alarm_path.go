@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"maps"
 	"sync"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -18,6 +17,7 @@ import (
 	"larum.app/server/internal/ingest"
 	"larum.app/server/internal/jobs"
 	"larum.app/server/internal/notification"
+	"larum.app/server/internal/postgres"
 	"larum.app/server/internal/realtime"
 	"larum.app/server/internal/socketio"
 )
@@ -54,9 +54,9 @@ func newAlarmPath(env environment, accounts *account.Service) (*alarmPath, error
 		return nil, err
 	}
 	// Separate pools keep readings and the requests of the app from delaying an alarm or its push.
-	alarmPool, alarmErr := newKeyLookupPool(env.pool, alarmConnectionCount)
-	batchPool, batchErr := newKeyLookupPool(env.pool, ingest.WriterCount)
-	deliveryPool, deliveryErr := newKeyLookupPool(env.pool, deliveryConnectionCount)
+	alarmPool, alarmErr := postgres.ClonePool(env.pool, alarmConnectionCount, keyLookupSettings)
+	batchPool, batchErr := postgres.ClonePool(env.pool, ingest.WriterCount, keyLookupSettings)
+	deliveryPool, deliveryErr := postgres.ClonePool(env.pool, deliveryConnectionCount, keyLookupSettings)
 	if err := errors.Join(alarmErr, batchErr, deliveryErr); err != nil {
 		return nil, fmt.Errorf("create connection pools: %w", err)
 	}
@@ -85,6 +85,7 @@ func newAlarmPath(env environment, accounts *account.Service) (*alarmPath, error
 		},
 		jobs: []jobs.Job{
 			{Name: "deadlines", Schedule: "@every 1s", Run: alarms.SweepDeadlines},
+			{Name: "episode-replay", Schedule: "@every 1s", Run: alarms.ReplayEpisodes},
 			{Name: "offline", Schedule: "* * * * *", Run: alarms.SweepOfflineDevices},
 			{Name: "pairing-expiry", Schedule: "* * * * *", Run: devices.DeleteExpiredPairings},
 			{Name: "replacement", Schedule: "0 16 * * *", Run: alarms.SweepReplacements},
@@ -93,14 +94,6 @@ func newAlarmPath(env environment, accounts *account.Service) (*alarmPath, error
 			{Name: "delivery-retention", Schedule: "25 3 * * *", Run: notifications.DeleteOldDeliveries},
 		},
 	}, nil
-}
-
-// newKeyLookupPool returns a separate pool for the database of pool. It connects on first use.
-func newKeyLookupPool(pool *pgxpool.Pool, maxConnections int32) (*pgxpool.Pool, error) {
-	config := pool.Config()
-	config.MaxConns = maxConnections
-	maps.Copy(config.ConnConfig.RuntimeParams, keyLookupSettings)
-	return pgxpool.NewWithConfig(context.Background(), config)
 }
 
 // runWorkers runs the background work until ctx ends, which is after the last request was answered.

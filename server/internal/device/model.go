@@ -56,6 +56,17 @@ func GetCapabilities(model api.DeviceModel) api.Capabilities {
 	return modelCapabilities[model]
 }
 
+// ListAirMonitorModels returns the models that monitor air quality, in no particular order.
+func ListAirMonitorModels() []api.DeviceModel {
+	var models []api.DeviceModel
+	for model, capabilities := range modelCapabilities {
+		if capabilities.MonitorsAir {
+			models = append(models, model)
+		}
+	}
+	return models
+}
+
 // IsRetired reports whether the service for a model has ended.
 func IsRetired(model api.DeviceModel, now time.Time) bool {
 	return model == api.DeviceModelCamera && !now.Before(cameraRetiredAt)

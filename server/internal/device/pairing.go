@@ -110,7 +110,9 @@ func hashText(text string) []byte {
 }
 
 // checkIdentity returns the normalized serial.
-func checkIdentity(ctx context.Context, queries *devicedb.Queries, homeID uuid.UUID, identity api.DeviceIdentity, now time.Time) (string, error) {
+func checkIdentity(
+	ctx context.Context, queries *devicedb.Queries, homeID uuid.UUID, identity api.DeviceIdentity, now time.Time,
+) (string, error) {
 	if IsRetired(identity.Model, now) {
 		return "", apperror.NewForField(api.ErrorCodeDeviceRetired, "model", "is retired")
 	}

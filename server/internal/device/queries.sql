@@ -54,7 +54,7 @@ UPDATE devices
 SET name = @name, room = @room, replacement_notice_stage = @replacement_notice_stage,
     pairing_token_hash = @pairing_token_hash, pairing_expires_at = @pairing_expires_at, removed_at = @removed_at,
     firmware = @firmware, battery_pct = @battery_pct, on_mains_power = @on_mains_power, rssi = @rssi, faults = @faults,
-    last_test_result = @last_test_result, last_test_at = @last_test_at
+    last_test_result = @last_test_result, last_test_at = @last_test_at, replay_from = @replay_from
 WHERE id = @id;
 
 -- name: DeleteExpiredPairings :many

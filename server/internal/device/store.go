@@ -45,6 +45,7 @@ func UpdateDetails(ctx context.Context, db postgres.DB, record *Record) error {
 		Faults:                 record.Faults,
 		LastTestResult:         record.LastTestResult,
 		LastTestAt:             record.LastTestAt,
+		ReplayFrom:             record.ReplayFrom,
 	})
 }
 

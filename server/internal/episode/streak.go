@@ -8,6 +8,8 @@ const (
 	minDuration = 10 * time.Minute
 	// maxGap is the longest interval between two samples of one streak.
 	maxGap = 10 * time.Minute
+	// LookBack is how much history before a sample decides whether it starts or ends an episode.
+	LookBack = minDuration + maxGap
 )
 
 // Sample is one value of a measure.
@@ -36,7 +38,12 @@ func ExtendStreak(previous *Streak, sample Sample) Streak {
 	return streak
 }
 
-// IsSustained reports whether the streak is long enough to start or end an episode.
-func (s Streak) IsSustained() bool {
-	return s.LastAt.Sub(s.StartedAt) >= minDuration
+// StartsEpisode reports whether the measure has been high for long enough.
+func (s Streak) StartsEpisode() bool {
+	return s.IsHigh && s.LastAt.Sub(s.StartedAt) >= minDuration
+}
+
+// EndsEpisode reports whether the measure has been low for long enough.
+func (s Streak) EndsEpisode() bool {
+	return !s.IsHigh && s.LastAt.Sub(s.StartedAt) >= minDuration
 }

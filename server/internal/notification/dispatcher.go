@@ -78,8 +78,8 @@ func (d *Dispatcher) Run(ctx context.Context) {
 func (d *Dispatcher) runChannel(ctx context.Context, channel api.DeliveryChannel) {
 	wakeUps, unsubscribe := d.listener.Watch(string(channel))
 	defer unsubscribe()
-	ticker := d.clock.NewTicker(pollInterval)
-	defer ticker.Stop()
+	pollTimer := d.clock.NewTimer(pollInterval)
+	defer pollTimer.Stop()
 	var workers sync.WaitGroup
 	defer workers.Wait()
 
@@ -99,7 +99,8 @@ func (d *Dispatcher) runChannel(ctx context.Context, channel api.DeliveryChannel
 		case <-ctx.Done():
 		case <-wakeUps:
 			mayHaveDueRows = true
-		case <-ticker.Chan():
+		case <-pollTimer.Chan():
+			pollTimer.Reset(pollInterval)
 			mayHaveDueRows = true
 		case isSent := <-results:
 			idleCount++
@@ -151,7 +152,7 @@ func (d *Dispatcher) storeOutcome(ctx context.Context, delivery *notificationdb.
 			ReachedTokenIds: delivery.ReachedTokenIds,
 		})
 	}
-	if sendErr == nil || len(delivery.ReachedTokenIds) > 0 {
+	if sendErr == nil || errors.Is(sendErr, errPartlySent) {
 		_, err := d.queries.FinishDelivery(ctx, notificationdb.FinishDeliveryParams{ID: delivery.ID, Status: api.DeliveryStatusSent})
 		return err
 	}

@@ -33,7 +33,7 @@ DELETE FROM deliveries WHERE event_id IS NULL AND created_at < @before;
 -- name: ListUserAddresses :many
 -- Returns no row if the user has left the home of the Event since the delivery was queued.
 SELECT users.email, push_tokens.id AS token_id, coalesce(push_tokens.token, '') AS token,
-    coalesce(push_tokens.platform, '')::text AS platform
+    coalesce(push_tokens.platform, '')::text AS platform, coalesce(push_tokens.is_blocked, false) AS is_blocked
 FROM users
 LEFT JOIN sessions ON sessions.user_id = users.id
 LEFT JOIN push_tokens ON push_tokens.session_id = sessions.id
@@ -42,13 +42,17 @@ WHERE users.id = @user_id AND (sqlc.narg(event_id)::uuid IS NULL OR EXISTS (
     WHERE events.id = sqlc.narg(event_id) AND memberships.user_id = @user_id
 ));
 
+-- name: LockSession :exec
+SELECT FROM sessions WHERE id = @id FOR NO KEY UPDATE;
+
 -- name: DeleteConflictingPushTokens :exec
 DELETE FROM push_tokens WHERE (session_id = @session_id OR token = @token)
     AND NOT (session_id = @session_id AND token = @token);
 
--- name: InsertPushToken :exec
-INSERT INTO push_tokens (id, session_id, token, platform) VALUES (gen_random_uuid(), @session_id, @token, @platform)
-ON CONFLICT DO NOTHING;
+-- name: UpsertPushToken :exec
+INSERT INTO push_tokens (id, session_id, token, platform, is_blocked)
+VALUES (gen_random_uuid(), @session_id, @token, @platform, @is_blocked)
+ON CONFLICT (token) DO UPDATE SET session_id = excluded.session_id, platform = excluded.platform, is_blocked = excluded.is_blocked;
 
 -- name: DeletePushToken :exec
 DELETE FROM push_tokens WHERE id = @id;

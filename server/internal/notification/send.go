@@ -11,9 +11,12 @@ import (
 	"larum.app/server/internal/notification/notificationdb"
 )
 
-// errNoRecipient is not a gateway failure: the channel is not configured, the user has no push
-// token, or the user has left the home.
+// errNoRecipient is not a gateway failure: the channel is not configured, the user has no phone
+// that shows pushes, or the user has left the home.
 var errNoRecipient = fmt.Errorf("%w: no recipient on this channel", ErrUndeliverable)
+
+// errPartlySent marks the failure of a push that has reached another phone of the user.
+var errPartlySent = errors.New("push reached only some phones")
 
 type userAddress = notificationdb.ListUserAddressesRow
 
@@ -47,11 +50,11 @@ func (d *Dispatcher) sendEmail(ctx context.Context, delivery *notificationdb.Del
 // sendPushes sends to all tokens that the delivery has not reached, in parallel, and appends those
 // that accept it to delivery.ReachedTokenIds.
 func (d *Dispatcher) sendPushes(ctx context.Context, delivery *notificationdb.Delivery) error {
-	addresses, err := d.listUserAddresses(ctx, delivery)
+	allAddresses, err := d.listUserAddresses(ctx, delivery)
 	if err != nil {
 		return err
 	}
-	addresses = slices.DeleteFunc(addresses, func(address userAddress) bool {
+	addresses := slices.DeleteFunc(slices.Clone(allAddresses), func(address userAddress) bool {
 		return address.TokenID == nil || slices.Contains(delivery.ReachedTokenIds, *address.TokenID)
 	})
 
@@ -69,10 +72,17 @@ func (d *Dispatcher) sendPushes(ctx context.Context, delivery *notificationdb.De
 			sendErrors[index] = d.queries.DeletePushToken(ctx, *address.TokenID)
 		}
 	}
-	if err := errors.Join(sendErrors...); err != nil || len(delivery.ReachedTokenIds) > 0 {
+	isUserReached := slices.ContainsFunc(allAddresses, func(address userAddress) bool {
+		return address.TokenID != nil && !address.IsBlocked && slices.Contains(delivery.ReachedTokenIds, *address.TokenID)
+	})
+	switch err := errors.Join(sendErrors...); {
+	case err != nil && isUserReached:
+		return errors.Join(errPartlySent, err)
+	case err == nil && !isUserReached:
+		return errNoRecipient
+	default:
 		return err
 	}
-	return errNoRecipient
 }
 
 func (d *Dispatcher) listUserAddresses(ctx context.Context, delivery *notificationdb.Delivery) ([]userAddress, error) {

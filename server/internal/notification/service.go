@@ -1,6 +1,7 @@
 package notification
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -41,13 +42,14 @@ func (s *Service) RegisterPushToken(ctx context.Context, userID, sessionID uuid.
 	}
 	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
 		queries := s.queries.WithTx(tx)
-		err := queries.DeleteConflictingPushTokens(ctx,
+		lockErr := queries.LockSession(ctx, sessionID)
+		deleteErr := queries.DeleteConflictingPushTokens(ctx,
 			notificationdb.DeleteConflictingPushTokensParams{SessionID: sessionID, Token: token.Token})
-		if err != nil {
-			return err
-		}
-		return queries.InsertPushToken(ctx,
-			notificationdb.InsertPushTokenParams{SessionID: sessionID, Token: token.Token, Platform: token.Platform})
+		upsertErr := queries.UpsertPushToken(ctx, notificationdb.UpsertPushTokenParams{
+			SessionID: sessionID, Token: token.Token, Platform: token.Platform,
+			IsBlocked: token.NotificationsBlocked != nil && *token.NotificationsBlocked,
+		})
+		return cmp.Or(lockErr, deleteErr, upsertErr)
 	})
 	if err != nil {
 		return fmt.Errorf("store push token of session %s: %w", sessionID, err)

@@ -109,3 +109,14 @@ func TestRetentionKeepsOnlyDeliveriesOfEvents(t *testing.T) {
 	assert.Equal(t, 1, home.CountRows(t, "deliveries"))
 	assert.Zero(t, home.CountRows(t, "deliveries WHERE event_id IS NULL"))
 }
+
+func TestMemberWithBlockedNotificationsGetsPushAndEmail(t *testing.T) {
+	home := apptest.StartHousehold(t, api.DeviceModelSmokeCo)
+	request := api.PushTokenRequest{Token: home.Owner.RegisterPushToken(t), Platform: api.PlatformIos, NotificationsBlocked: new(true)}
+	home.Owner.Put(t, "/v1/me/push-token", request).RequireSuccess(t)
+
+	home.RaiseAlarm(t, api.HazardSmoke)
+
+	assert.Equal(t, []string{request.Token}, listPushedTokens(t, home))
+	assert.Len(t, home.ListEmailsTo(home.Owner.Email), 1)
+}

@@ -60,3 +60,16 @@ func TestClearedAlarmDoesNotEscalate(t *testing.T) {
 
 	f.requireReasons(api.EventTypeSmoke, detected, ended)
 }
+
+func TestEscalationCountsFromStartOfAlarmButNeverFromFuture(t *testing.T) {
+	for tsOffset, expectedDelay := range map[time.Duration]time.Duration{-90 * time.Second: 30 * time.Second, time.Minute: 2 * time.Minute} {
+		f := newFixture(t)
+
+		f.sendMessage(api.DeviceMessageTypeAlarm, Message{Hazard: api.HazardSmoke, TS: f.now.Add(tsOffset)})
+
+		f.advanceTime(expectedDelay - time.Second)
+		f.requireReasons(api.EventTypeSmoke, detected)
+		f.advanceTime(time.Second)
+		f.requireReasons(api.EventTypeSmoke, detected, escalation)
+	}
+}

@@ -71,7 +71,7 @@ func (t *Transition) reportHazard(hazard api.Hazard, ts time.Time, update func(*
 	update(event)
 
 	if event.NotificationSequence == 0 {
-		t.startSounding(event, api.NotificationReasonDetected, t.Now)
+		t.startSounding(event, api.NotificationReasonDetected, getEarlierTime(ts, t.Now))
 	} else if event.EndedAt != nil {
 		event.EndedAt, event.ResolvedBy = nil, nil
 		t.addTimelineEntry(event, TimelineEntry{Kind: api.TimelineEntryKindReopened})

@@ -3,6 +3,7 @@
 package rules
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -111,6 +112,15 @@ func (t *Transition) RemoveDevice() {
 	}
 }
 
+// addStoredEvents adds older Events to the facts. It must run before any Event is opened.
+func (t *Transition) addStoredEvents(events []*device.Event) {
+	for _, event := range events {
+		if !slices.ContainsFunc(t.Facts.Events, func(loaded *device.Event) bool { return loaded.ID == event.ID }) {
+			t.Facts.Events, t.storedEvents = append(t.Facts.Events, event), append(t.storedEvents, *event)
+		}
+	}
+}
+
 func (t *Transition) openEvent(eventType api.EventType, startedAt time.Time) *device.Event {
 	event := &device.Event{
 		// Version 7 ids increase, so they order Events that start at the same time.
@@ -143,9 +153,10 @@ func (t *Transition) isDue(deadline *time.Time) bool {
 	return deadline != nil && !t.Now.Before(*deadline)
 }
 
-func getLaterTime(a, b time.Time) time.Time {
-	if a.After(b) {
-		return a
-	}
-	return b
+func getEarlierTime(times ...time.Time) time.Time {
+	return slices.MinFunc(times, time.Time.Compare)
+}
+
+func getLaterTime(times ...time.Time) time.Time {
+	return slices.MaxFunc(times, time.Time.Compare)
 }

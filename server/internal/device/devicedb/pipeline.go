@@ -1,3 +1,5 @@
+// Package devicedb holds the generated queries of package device. sqlc cannot put different queries
+// into one batch, so this file adds functions that queue their SQL.
 package devicedb
 
 import (
@@ -5,8 +7,6 @@ import (
 
 	"github.com/jackc/pgx/v5"
 )
-
-// sqlc cannot put different queries into one batch, so these functions queue its generated SQL.
 
 // QueueLockDevices adds LockDevices to batch.
 func QueueLockDevices(batch *pgx.Batch, serials []string) *pgx.QueuedQuery {
