@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { Chart, Device } from '@/models';
 
+import { airScales } from './air-builders';
 import { filterByHome, getById, requireRecord, type RouteHandlers } from './handlers';
 
 function buildEmptyChart({ capabilities }: Device, dayCount: number): Chart {
@@ -15,15 +16,7 @@ function buildEmptyChart({ capabilities }: Device, dayCount: number): Chart {
 }
 
 export const airRoutes = {
-  'GET /v1/air-scales': () => ({
-    tvocPpb: { lower: 220, upper: 660 },
-    co2eqPpm: { lower: 1_000, upper: 2_000 },
-    coPpm: { lower: 30, upper: 70 },
-    moldRisk: { lower: 33, upper: 66 },
-    dampHumidityPct: 70,
-    comfortTempC: { min: 20, max: 26 },
-    comfortHumidityPct: { min: 30, max: 60 },
-  }),
+  'GET /v1/air-scales': () => airScales,
   'GET /v1/devices/{deviceId}/air-summary': (_, { airSummary }) => airSummary,
   'GET /v1/devices/{deviceId}/air-analysis': (_, { airAnalysis }) => airAnalysis,
   'GET /v1/devices/{deviceId}/day-chart': ({ path }, { dayChart, devices }) =>

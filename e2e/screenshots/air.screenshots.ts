@@ -82,7 +82,7 @@ test('during an alarm', async ({ page, home, openApp, captureScreen }) => {
   await openApp({ account: home.account, route: '/air' });
   await expect(page.getByText('With Larum Plus')).toBeVisible();
   await device.raiseHazard('smoke');
-  await page.waitForURL(/\/alarm\//);
+  await expect(page).toHaveURL(/\/alarm\//);
   await page.goBack();
   await expect(page.getByText('Alarm in your home')).toBeVisible();
   await captureScreen('alarm');
@@ -106,7 +106,7 @@ test('loading, then failed sections', async ({ page, openApp, captureScreen, con
 
 test('showcase', async ({ page, home, openApp, captureScreen }) => {
   await openApp({ account: home.account, route: '/air' });
-  await expect(page.getByText('With Larum Plus')).toBeVisible();
+  await expect(page.getByText(/off either monitor/)).toBeVisible();
   await captureScreen('showcase');
   await page.getByRole('button', { name: /^Plug-in CO alarm/ }).click();
   await captureScreen('product-sheet');

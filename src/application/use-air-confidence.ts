@@ -3,6 +3,7 @@ import { isHazard } from '@/models/hazard';
 
 import { useDevicesQuery } from './queries/device-queries';
 import { useOpenAlarmsQuery } from './queries/event-queries';
+import { useCoDetection, type CoDetection } from './use-co-detection';
 import { useFreshness, type Freshness } from './use-freshness';
 
 /** A hazard that is sounding, silenced, or marked resolved and not yet cleared by its device. */
@@ -15,13 +16,15 @@ export interface OpenHazard {
 interface AirConfidence {
   freshness: Freshness;
   openHazard?: OpenHazard;
-  /** Air is called good only on confirmed data, in a home without an open hazard. */
+  coDetection?: CoDetection;
+  /** Air is called good only on confirmed data, in a home without an open hazard or any CO. */
   canSayGood: boolean;
 }
 
 export function useAirConfidence(homeId: string): AirConfidence {
   const devicesQuery = useDevicesQuery(homeId);
   const freshness = useFreshness(devicesQuery);
+  const coDetection = useCoDetection(homeId);
   const { data: alarms = [] } = useOpenAlarmsQuery();
 
   const alarmHazards = alarms
@@ -32,5 +35,6 @@ export function useAirConfidence(homeId: string): AirConfidence {
   );
   const openHazard = alarmHazards[0] ?? deviceHazards[0];
 
-  return { freshness, openHazard, canSayGood: freshness === 'current' && !openHazard };
+  const canSayGood = freshness === 'current' && !openHazard && !coDetection;
+  return { freshness, openHazard, coDetection, canSayGood };
 }

@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
-
-import { formatShortDate } from './format-time';
 
 const hourFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric' });
 
@@ -10,8 +11,11 @@ export function formatHour(time: Date): string {
   return hourFormat.format(time);
 }
 
-/** "Dec 28 – Jan 3", with the year if the week does not end in the year of `now`. */
+/** "Jan 4–10" or "Dec 28 – Jan 3", with the year if the week does not end in the year of `now`. */
 export function formatWeek(weekStart: string, now: Date): string {
   const monday = parseISO(weekStart);
-  return `${formatShortDate(monday, monday)} – ${formatShortDate(addDays(monday, 6), now)}`;
+  const sunday = addDays(monday, 6);
+  const end = format(sunday, isSameMonth(monday, sunday) ? '–d' : ' – MMM d');
+  const year = isSameYear(sunday, now) ? '' : format(sunday, ', yyyy');
+  return format(monday, 'MMM d') + end + year;
 }

@@ -1,8 +1,8 @@
 import { scaleLinear, scaleTime, type ScaleTime } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfDay } from 'date-fns/endOfDay';
 import { format } from 'date-fns/format';
-import { setHours } from 'date-fns/setHours';
 import { t } from 'i18next';
 
 import { convertMeasure, formatMeasureValue } from '@/content/format-measure';
@@ -15,9 +15,10 @@ import { isClimateMeasure } from './measure-view-model';
 export const CHART_HEIGHT = 184;
 export const plotInsets = { top: 12, right: 8, bottom: 26, left: 42 };
 
-const VALUE_TICK_COUNT = 3;
+const VALUE_TICK_COUNT = 4;
 const HOUR_TICK_COUNT = 4;
-const HALF_TIME_LABEL_WIDTH = 12;
+const MIN_HOUR_LABEL_MARGIN = 12;
+const MIN_LABELLED_DAY_WIDTH = 16;
 
 const tickFormat = new Intl.NumberFormat('en');
 
@@ -49,23 +50,27 @@ function getGuides(measure: Measure, scales: AirScales): Guides {
 function getValueDomain({ measure, points }: ChartInput, { threshold, comfort }: Guides): number[] {
   const range = getValueRange(points);
   const max = Math.max(range.max, threshold?.value ?? -Infinity, comfort?.max ?? -Infinity);
-  if (!isClimateMeasure(measure)) return [0, max * 1.15];
+  if (!isClimateMeasure(measure)) return [0, Math.max(1, max * 1.15)];
 
   const min = Math.min(range.min, threshold?.value ?? Infinity, comfort?.min ?? Infinity);
   return measure === 'tempC' ? [min - 1, max + 1] : [Math.max(0, min - 5), Math.min(100, max + 8)];
 }
 
-/** Hours for a day. For a week, the name of each day at its noon. */
+/** Hours for a day. For a week, the name of each day under the middle of its visible part. */
 function listTimeTicks({ period, from, to }: ChartInput, timeScale: ScaleTime<number, number>) {
   if (period === 'day') {
     return timeScale
       .ticks(HOUR_TICK_COUNT)
-      .map((time) => ({ x: timeScale(time), label: formatHour(time) }));
+      .map((time) => ({ x: timeScale(time), label: formatHour(time) }))
+      .filter(({ x }) => x <= timeScale(new Date(to)) - MIN_HOUR_LABEL_MARGIN);
   }
-  return eachDayOfInterval({ start: from, end: to }).map((day) => ({
-    x: timeScale(setHours(day, 12)),
-    label: format(day, 'EEE'),
-  }));
+  return eachDayOfInterval({ start: from, end: to }).flatMap((day) => {
+    const startX = timeScale(day);
+    const dayWidth = timeScale(endOfDay(day)) - startX;
+    return dayWidth < MIN_LABELLED_DAY_WIDTH
+      ? []
+      : [{ x: startX + dayWidth / 2, label: format(day, 'EEE') }];
+  });
 }
 
 /** The pixel positions and SVG paths of a chart that is `width` wide. */
@@ -85,7 +90,9 @@ export function buildChartGeometry(input: ChartInput, width: number) {
     bottom,
     top,
   ]);
-  const timeScale = scaleTime([new Date(input.from), new Date(input.to)], [left, right]);
+  const timeScale = scaleTime([new Date(input.from), new Date(input.to)], [left, right]).clamp(
+    true,
+  );
   const getY = (value: number) => valueScale(convertValue(value));
   const getPosition = ({ at, value }: ChartPoint): [x: number, y: number] => [
     timeScale(new Date(at)),
@@ -108,9 +115,7 @@ export function buildChartGeometry(input: ChartInput, width: number) {
     valueTicks: valueScale
       .ticks(VALUE_TICK_COUNT)
       .map((value) => ({ y: valueScale(value), label: tickFormat.format(value) })),
-    timeTicks: listTimeTicks(input, timeScale).filter(
-      ({ x }) => x >= left && x <= right - HALF_TIME_LABEL_WIDTH,
-    ),
+    timeTicks: listTimeTicks(input, timeScale),
     threshold: threshold && {
       y: getY(threshold.value),
       label: t(`measures.chart.${threshold.labelKey}`, {

@@ -10,7 +10,7 @@ import { colors, radii, spacing, Text, tones } from '@/design-system';
 import { CHART_HEIGHT, findNearestIndex, plotInsets, type ChartGeometry } from './chart-geometry';
 import { describePeriod, describePoint, summarizeChart, type ChartInput } from './chart-view-model';
 
-// Under the 10 points at which iOS starts a swipe back from the content of a screen.
+// Short, so that scrubbing starts before iOS recognises a swipe back from the screen's content.
 const SCRUB_ACTIVATION_DISTANCE = 5;
 const SCROLL_ACTIVATION_DISTANCE = 8;
 const SCREEN_READER_STEP_COUNT = 24;

@@ -5,7 +5,7 @@ export const air = {
     compare: 'Compare all {{count}} monitors',
     moderate: 'Moderate air in the {{room}}',
     poor: 'Poor air in the {{room}}',
-    alarm: 'Not rated during an alarm',
+    unrated: 'Not rated until the home is clear',
   },
   summary: {
     updated: 'Updated {{age}}',
@@ -29,7 +29,7 @@ export const air = {
       title: 'No reading yet',
       detail: 'The first one usually arrives within a few minutes',
     },
-    stale: { title: 'No recent data', detail: 'Check the device’s power and Wi-Fi' },
+    stale: { title: 'No recent data', detail: 'Check that the device has power and is connected' },
     unrated: { title: 'Not rated yet', detail: 'The last reading had no air quality values' },
     checking: { title: 'Checking…', detail: 'Getting the latest from home' },
     unreachable: { title: 'Can’t check', detail: 'These are the last values this phone received' },
@@ -102,6 +102,7 @@ export const air = {
     values: '{{temperature}} and {{humidity}} humidity',
     causes: { tooCold: 'Too cold', tooWarm: 'Too warm', tooDry: 'Too dry', tooHumid: 'Too humid' },
     advice: {
+      comfortable: 'Keep the heating and airing as they are.',
       tooCold: 'Turn the heating up or close off drafts.',
       tooWarm: 'Close the blinds, or cool the room with a fan.',
       tooDry: 'Add moisture with a humidifier.',
@@ -122,10 +123,12 @@ export const air = {
     title: 'Know the air you live in',
     message: 'Add an air monitor to see fumes, stuffiness, temperature and humidity, room by room.',
     details: 'See details',
-    addDevice: 'I have one: add it',
+    addDevice: 'I already have one',
     openShop: 'See it in the shop',
     ownerAdds: 'The home’s owner adds new devices.',
     shopFailed: 'Couldn’t open the shop on this phone.',
+    offer:
+      'Get {{percent}}% off either monitor, then mold risk, thermal comfort and weekly reports from it.',
     subscribe: 'Subscribe',
     subscribed: {
       title: 'You have Larum Plus',
@@ -140,7 +143,7 @@ export const air = {
         },
       },
       smokeCoIaq: {
-        summary: 'Three jobs from one spot on the ceiling. Made for hallways and living rooms.',
+        summary: 'Three sensors in one. Made for hallways and living rooms.',
         placement: {
           title: 'Mounts on the ceiling',
           subtitle: 'Put it where your old smoke alarm was.',

@@ -9,6 +9,6 @@ export const failure = {
   notFound: {
     title: 'Nothing here',
     message: 'That link is old or incomplete, so there’s nothing to open.',
-    action: 'Go to Home',
+    action: 'Back to Larum',
   },
 } as const;

@@ -9,7 +9,7 @@ export const measures = {
   tabs: {
     coPpm: 'CO',
     tvocPpb: 'TVOC',
-    co2eqPpm: 'CO₂ est.',
+    co2eqPpm: 'CO₂',
     tempC: 'Temp',
     humidityPct: 'Humidity',
   },
@@ -17,6 +17,7 @@ export const measures = {
   coBands: { none: 'None detected', low: 'Detected', elevated: 'Elevated', high: 'High' },
   range: '{{min}} to {{max}}',
   today: '{{range}} today',
+  unchangedToday: 'No change today',
   noReading: 'No reading',
   sheet: {
     levels: 'What the levels mean',
@@ -37,7 +38,7 @@ export const measures = {
   },
   bandAdvice: {
     tvocPpb: {
-      good: 'The air is clean. Nothing to do.',
+      good: 'Hardly any fumes. Nothing to do.',
       moderate: 'Fumes are building up. Open a window for ten minutes.',
       poor: 'Fumes are high. Open windows now, and put away sprays, paint or candles.',
     },

@@ -18,10 +18,10 @@ export const reports = {
   comfort: {
     short: '{{percent}}% comfortable',
     summary: 'Comfortable {{percent}}% of the time',
-    up_one: '{{summary}}, up {{count}} point',
-    up_other: '{{summary}}, up {{count}} points',
-    down_one: '{{summary}}, down {{count}} point',
-    down_other: '{{summary}}, down {{count}} points',
+    up_one: '{{summary}}, up\u00a0{{count}}\u00a0point',
+    up_other: '{{summary}}, up\u00a0{{count}}\u00a0points',
+    down_one: '{{summary}}, down\u00a0{{count}}\u00a0point',
+    down_other: '{{summary}}, down\u00a0{{count}}\u00a0points',
     unknown: 'Too few readings to rate comfort',
     title: 'Time in comfort',
     day: '{{day}}: {{value}}',
@@ -38,7 +38,7 @@ export const reports = {
   observationsTitle: 'What stood out',
   observations: {
     recurringTvocPeak: {
-      title: 'Fumes in the {{room}} peaked around {{hour}} on {{dayCount}} days',
+      title: 'Fumes peaked around {{hour}} in the {{room}} on {{dayCount}} days',
       message: 'If that’s when you cook or clean, run the range hood or open a window.',
     },
     damp: {

@@ -20,7 +20,7 @@ export const subscription = {
   restore: 'Restore purchase',
   alertsAreFree: 'Safety alerts are always free.',
   offline: 'Go online to buy or restore Larum Plus.',
-  noPlan: { title: 'Can’t reach the store', message: 'You can buy once it sends the price.' },
+  noPlan: 'Can’t reach the store to get the price.',
   expired: {
     title: 'Your plan ended on {{date}}',
     message: 'Buy it again and your charts and reports come straight back.',

@@ -8,14 +8,12 @@ import { Button, getPanelAccent, Icon, StatusPanel } from '@/design-system';
 import type { Device } from '@/models';
 
 import { getAirSummary } from './air-summary-view-model';
-import { useCoDetection } from './use-co-detection';
 
 export function AirStatusPanel({ device }: { device: Device }) {
   const now = useNow();
   const unit = useTemperatureUnit();
   const reading = useLatestReading(device);
-  const coDetection = useCoDetection(device.homeId, now);
-  const { freshness, openHazard } = useAirConfidence(device.homeId);
+  const { freshness, openHazard, coDetection } = useAirConfidence(device.homeId);
   const { icon, action, ...summary } = getAirSummary(
     { reading, freshness, openHazard, coDetection, unit },
     now,

@@ -8,22 +8,15 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import Wind from 'lucide-react-native/icons/wind';
 
 import type { OpenHazard } from '@/application/use-air-confidence';
+import { findCoDetection, type CoDetection } from '@/application/use-co-detection';
 import type { Freshness } from '@/application/use-freshness';
-import { bandTones, coBandTones } from '@/components/band-tones';
+import { bandTones } from '@/components/band-tones';
 import { eventAppearances } from '@/components/event-appearance';
 import { formatMeasure } from '@/content/format-measure';
 import { formatAge } from '@/content/format-time';
 import type { IconComponent, Tone } from '@/design-system';
-import type { CoBand, Device, Reading } from '@/models';
+import type { Reading } from '@/models';
 import type { TemperatureUnit } from '@/store/preferences-store';
-
-export interface CoDetection {
-  deviceId: string;
-  room: string;
-  coPpm: number;
-  coBand: Exclude<CoBand, 'none'>;
-  at: string;
-}
 
 export interface AirSummaryInput {
   /** The latest reading of the displayed room. */
@@ -41,19 +34,6 @@ interface AirSummaryView {
   title: string;
   detail: string;
   action?: { label: string; href: Href };
-}
-
-/** The highest current CO level above 0 among `devices`. */
-export function findCoDetection(
-  devices: Pick<Device, 'room' | 'latestReading'>[],
-  now: Date,
-): CoDetection | undefined {
-  const detections = devices.flatMap(({ room, latestReading }) => {
-    if (!latestReading || isAfter(now, latestReading.staleAt)) return [];
-    const { deviceId, coPpm = 0, coBand = 'none', at } = latestReading;
-    return coBand === 'none' ? [] : [{ deviceId, room, coPpm, coBand, at }];
-  });
-  return detections.sort((first, second) => second.coPpm - first.coPpm)[0];
 }
 
 function describeAge(key: 'updated' | 'lastReading', at: string, now: Date): string {
@@ -79,7 +59,7 @@ function describeCo(
   now: Date,
 ): AirSummaryView {
   return {
-    tone: coBandTones[coBand],
+    tone: coBand === 'low' ? 'warning' : 'danger',
     icon: eventAppearances.co.icon,
     eyebrow: describeAge('updated', at, now),
     title: t('common.hazards.co'),
@@ -165,5 +145,5 @@ export function getRoomRating(
   const coDetection = findCoDetection([{ room, latestReading: input.reading }], now);
   const summary = getAirSummary({ ...input, coDetection }, now);
   if (summary.tone !== 'good' || canSayGood) return summary;
-  return { tone: 'neutral', icon: Wind, title: t('air.rooms.alarm') };
+  return { tone: 'neutral', icon: Wind, title: t('air.rooms.unrated') };
 }

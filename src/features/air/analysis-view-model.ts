@@ -98,6 +98,7 @@ export function getComfortView(
     return {
       tone: getConfirmedTone('good', canSayGood),
       title: t('air.comfort.comfortable'),
+      advice: t('air.comfort.advice.comfortable'),
       detail,
     };
   }

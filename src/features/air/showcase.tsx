@@ -17,7 +17,7 @@ import {
   useStackedLayout,
 } from '@/design-system';
 
-import { openSubscription, PlusTeaser } from './plus-teaser';
+import { openSubscription } from './plus-teaser';
 import { ProductSheet, type AirModel } from './product-sheet';
 
 function ProductCard({ model }: { model: AirModel }) {
@@ -65,10 +65,19 @@ function SubscriptionOffer() {
   }
 
   return (
-    <>
-      {subscription && <PlusTeaser discountPct={subscription.discountPct} />}
+    <Card style={styles.card}>
+      <View style={styles.text}>
+        <Text role="heading" variant="heading">
+          {t('subscription.title')}
+        </Text>
+        {subscription && (
+          <Text variant="caption">
+            {t('air.showcase.offer', { percent: subscription.discountPct })}
+          </Text>
+        )}
+      </View>
       <Button label={t('air.showcase.subscribe')} onPress={openSubscription} />
-    </>
+    </Card>
   );
 }
 

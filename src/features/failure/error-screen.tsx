@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -12,10 +13,17 @@ import { Button, EmptyState, IconHalo, Text } from '@/design-system';
 export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
+  const queryClient = useQueryClient();
 
   useEffect(() => {
     crashReporter.reportError(error);
   }, [crashReporter, error]);
+
+  function retryWithoutCache() {
+    // If stored data caused the error, it would cause it again on every attempt and every start.
+    queryClient.removeQueries();
+    void retry();
+  }
 
   return (
     <Screen exit="none">
@@ -25,7 +33,7 @@ export function ErrorScreen({ error, retry }: ErrorBoundaryProps) {
         title={t('failure.error.title')}
         message={t('failure.error.message')}
       >
-        <Button label={t('failure.error.action')} onPress={() => void retry()} />
+        <Button label={t('failure.error.action')} onPress={retryWithoutCache} />
         <Text variant="caption" align="center">
           {t('failure.error.hint')}
         </Text>

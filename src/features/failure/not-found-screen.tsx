@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen';
 import { Button, EmptyState, IconHalo } from '@/design-system';
+import { useIsSignedIn } from '@/store/session-store';
 
 export function NotFoundScreen() {
   const { t } = useTranslation();
+  const firstRoute = useIsSignedIn() ? '/' : '/welcome';
 
   return (
     <Screen exit="none">
@@ -15,7 +17,7 @@ export function NotFoundScreen() {
         title={t('failure.notFound.title')}
         message={t('failure.notFound.message')}
       >
-        <Button label={t('failure.notFound.action')} onPress={() => router.replace('/')} />
+        <Button label={t('failure.notFound.action')} onPress={() => router.dismissTo(firstRoute)} />
       </EmptyState>
     </Screen>
   );

@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Note } from '@/design-system';
+import { Button, Note, tones } from '@/design-system';
 import { useIsOffline } from '@/store/connectivity-store';
 
 import { usePlanQuery } from './store-queries';
@@ -11,7 +11,7 @@ import { usePurchaseController } from './use-purchase-controller';
 export function PurchaseActions({ isPurchasePending }: { isPurchasePending: boolean }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { data: plan, isLoading, isLoadingError, refetch: refetchPlan } = usePlanQuery();
+  const { data: plan, isLoadingError, refetch: refetchPlan } = usePlanQuery();
   const { isBuying, isRestoring, buyPlan, restorePurchase } = usePurchaseController();
 
   // Buy is withheld, so that nobody pays for a second purchase.
@@ -25,28 +25,26 @@ export function PurchaseActions({ isPurchasePending }: { isPurchasePending: bool
     );
   }
 
+  const buyLabel = plan
+    ? t(`subscription.plan.${plan.period}.buy`, { price: plan.price })
+    : t('subscription.buy');
+
   return (
     <>
       {isOffline && <Note icon={WifiOff} text={t('subscription.offline')} />}
       {isLoadingError && !isOffline && (
-        <Banner
-          tone="warning"
-          icon={CloudOff}
-          title={t('subscription.noPlan.title')}
-          message={t('subscription.noPlan.message')}
-          action={{ label: t('common.retry'), onPress: () => void refetchPlan() }}
+        <Note icon={CloudOff} color={tones.warning.accent} text={t('subscription.noPlan')} />
+      )}
+      {isLoadingError ? (
+        <Button variant="secondary" label={t('common.retry')} onPress={() => void refetchPlan()} />
+      ) : (
+        <Button
+          label={buyLabel}
+          disabled={isOffline || isRestoring}
+          isBusy={isBuying || !plan}
+          onPress={buyPlan}
         />
       )}
-      <Button
-        label={
-          plan
-            ? t(`subscription.plan.${plan.period}.buy`, { price: plan.price })
-            : t('subscription.buy')
-        }
-        disabled={!plan || isOffline || isRestoring}
-        isBusy={isBuying || isLoading}
-        onPress={buyPlan}
-      />
       <Button
         variant="plain"
         size="compact"
