@@ -1,3 +1,5 @@
+import type { Timeline } from '@/models/api-schema';
+
 import { devServer, expect, signInSample, test } from './fixtures';
 import { getAlarmScreen } from './support/alarm-screen';
 
@@ -127,4 +129,36 @@ test('the Alarm Screen stays open when the session is revoked', async ({
   await expect(getAlarmScreen(page).getByText('Get everyone outside now')).toBeVisible();
   await page.getByRole('button', { name: 'Sign in for updates' }).click();
   await expect(page).toHaveURL('/sign-in');
+});
+
+test('a touch anywhere on the Alarm Screen acknowledges the alarm', async ({
+  page,
+  account,
+  home,
+  openApp,
+}) => {
+  const event = await (await home.pairDevice('smokeCo')).raiseHazard('smoke');
+  await openApp({ account });
+
+  await page.getByText('Get everyone outside now').tap();
+
+  await expect
+    .poll(
+      async () =>
+        (await account.sendRequest<Timeline>('GET', `/v1/events/${event.id}/timeline`)).items,
+    )
+    .toContainEqual(expect.objectContaining({ kind: 'opened', atHome: true }));
+});
+
+test('an ended alarm leads to its Alert detail', async ({ page, account, home, openApp }) => {
+  const device = await home.pairDevice('smokeCo');
+  const event = await device.raiseHazard('smoke');
+  await openApp({ account });
+  await expect(getAlarmScreen(page)).toBeVisible();
+  await device.clearHazard('smoke');
+
+  await page.getByRole('button', { name: 'See what happened' }).click();
+
+  await expect(page).toHaveURL(`/alerts/${event.id}`);
+  await expect(getAlarmScreen(page)).toHaveCount(0);
 });

@@ -50,3 +50,22 @@ test('an invited member silences an alarm after the away warning', async ({
     silencedBy: member.id,
   });
 });
+
+test('a silenced CO alarm that reaches 400 ppm reopens the Alarm Screen', async ({
+  page,
+  account,
+  home,
+  openApp,
+}) => {
+  const device = await home.pairDevice('smokeCo');
+  await device.raiseHazard('co', { coPpm: 200 });
+  await openApp({ account });
+  await expect(page.getByText('Get everyone into fresh air now')).toBeVisible();
+  await holdToSilence(page);
+  await expect(page.getByText(/You silenced it at/)).toBeVisible();
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await device.raiseHazard('co', { coPpm: 450 });
+
+  await expect(getAlarmScreen(page).getByText(/At 400 ppm or more/)).toBeVisible();
+});

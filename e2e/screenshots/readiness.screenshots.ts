@@ -28,7 +28,7 @@ test('one fix and a test alert', async ({
 
   await setControls({ backgroundLocationPermission: 'granted', network: 'offline' });
   await page.reload();
-  await expect(page.getByText('Some checks need a connection')).toBeVisible();
+  await expect(page.getByText('Needs a connection', { exact: true })).toBeVisible();
   await captureScreen('offline');
 });
 

@@ -45,7 +45,7 @@ export function SilenceControl({ event, variant = 'secondary' }: SilenceControlP
   const noteColor = variant === 'secondary' ? colors.textSecondary : colors.onColor;
 
   return (
-    <View style={styles.control}>
+    <View style={[styles.control, (blocker ?? failureText) !== undefined && styles.withNote]}>
       {blocker && <Note icon={Lock} text={blocker} color={noteColor} />}
       {failureText && <Note icon={TriangleAlert} text={failureText} color={noteColor} />}
       {isAvailable ? (
@@ -53,7 +53,7 @@ export function SilenceControl({ event, variant = 'secondary' }: SilenceControlP
           variant={variant}
           icon={VolumeOff}
           label={t('alarm.silence.hold')}
-          actionLabel={t('alarm.silence.action')}
+          actionLabel={t('alarm.actions.silence')}
           onHold={atHome ? sendSilence : () => setIsConfirming(true)}
           onPress={() => setIsConfirming(true)}
         />
@@ -61,7 +61,7 @@ export function SilenceControl({ event, variant = 'secondary' }: SilenceControlP
         <Button
           variant={variant}
           icon={VolumeOff}
-          label={t(isBusy ? 'alarm.silence.busy' : 'alarm.silence.action')}
+          label={t(isBusy ? 'alarm.silence.busy' : 'alarm.actions.silence')}
           disabled={!isBusy}
           isBusy={isBusy}
           onPress={sendSilence}
@@ -80,4 +80,6 @@ export function SilenceControl({ event, variant = 'secondary' }: SilenceControlP
 
 const styles = StyleSheet.create({
   control: { gap: spacing.sm },
+  // Keeps the note closer to its own button than to the one above.
+  withNote: { marginTop: spacing.sm },
 });

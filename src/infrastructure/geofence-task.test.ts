@@ -64,12 +64,10 @@ it('retries after a network failure', async () => {
 
 it('does not retry an arrival after a later departure', async () => {
   mockSendRequest.mockRejectedValueOnce(networkError);
+  const arrival = runTask(GeofencingEventType.Enter);
+  await jest.advanceTimersByTimeAsync(0);
 
-  await Promise.all([
-    runTask(GeofencingEventType.Enter),
-    runTask(GeofencingEventType.Exit),
-    jest.runAllTimersAsync(),
-  ]);
+  await Promise.all([arrival, runTask(GeofencingEventType.Exit), jest.runAllTimersAsync()]);
 
   expect(listVerdicts()).toEqual([true, false]);
 });

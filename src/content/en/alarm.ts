@@ -97,7 +97,7 @@ export const alarm = {
       home: [
         'Open windows and doors',
         'Turn off anything that burns fuel',
-        'Dizzy or sick? Get out and call for help',
+        'Dizzy or sick? Get out and get help',
       ],
       away: [
         'Call anyone who may be inside',
@@ -107,7 +107,7 @@ export const alarm = {
       unknown: [
         'Warn anyone who may be inside',
         'Open windows and turn off anything that burns fuel',
-        'Dizzy or sick? Get out and call for help',
+        'Dizzy or sick? Get out and get help',
       ],
     },
     iaqPoor: {
@@ -224,11 +224,14 @@ export const alarm = {
   mutePhone: 'Mute this phone',
   unmutePhone: 'Unmute this phone',
   phoneMuted: 'Only this phone is muted. The alarm is still sounding.',
-  signIn: 'Sign in for updates',
-  openDetail: 'See what happened',
-  openDevice: 'See live readings',
+  actions: {
+    silence: 'Silence',
+    resolve: 'Mark resolved',
+    signIn: 'Sign in for updates',
+    openDetail: 'See what happened',
+    openDevice: 'See live readings',
+  },
   resolve: {
-    action: 'Mark resolved',
     title: 'Mark this alarm resolved?',
     life: 'Only do this once the cause is dealt with and everyone is safe. It doesn’t silence the device, and we’ll alert everyone again if the alarm goes on.',
     property:
@@ -237,7 +240,6 @@ export const alarm = {
   },
   silence: {
     hold: 'Hold to silence',
-    action: 'Silence',
     busy: 'Silencing…',
     cancel: 'Keep it sounding',
     offline: 'Silence needs a connection. If it’s safe, use the button on the device.',

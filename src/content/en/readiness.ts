@@ -12,7 +12,7 @@ export const readiness = {
     issueCounts: ['One to fix', 'Two to fix', 'Three to fix', 'Four to fix', 'Five to fix'],
     ready: { title: 'All set', detail: 'An alarm can reach this phone' },
     checking: { title: 'Checking', detail: 'This only takes a moment' },
-    unknown: { title: 'Can’t check', detail: 'Some checks need a connection' },
+    unknown: { title: 'Can’t check', detail: 'Needs a connection' },
   },
   checks: {
     notifications: 'Notifications',
@@ -27,7 +27,7 @@ export const readiness = {
     doNotDisturb: 'Smoke and CO alarms still sound',
     presence: 'Location is always allowed',
     devices_one: 'Your device is online',
-    devices_other: 'All {{count}} are online',
+    devices_other: '{{count}} of {{count}} are online',
     contacts: '{{names}}',
   },
   checking: 'Checking…',

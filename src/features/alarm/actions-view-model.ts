@@ -38,11 +38,11 @@ export function listAlarmActions(
   const isCallFirst = !alarm || getThreat(alarm.type) === 'life';
   const names: ActionName[] = isCallFirst ? ['call', ...others] : [...others, 'call'];
 
-  return names.map((name, index) => ({
-    name,
-    variant: name === 'call' && !isCallFirst ? 'plain' : (variantsByIndex[index] ?? 'plain'),
-    isPinned:
-      name === 'call' ||
-      scaledHeight >= (name === others[0] ? MIN_HEIGHT_TO_PIN_TWO : MIN_HEIGHT_TO_PIN_ALL),
-  }));
+  return names.map((name, index) => {
+    if (name === 'call')
+      return { name, variant: isCallFirst ? 'inverse' : 'plain', isPinned: true };
+    const minHeight = name === others[0] ? MIN_HEIGHT_TO_PIN_TWO : MIN_HEIGHT_TO_PIN_ALL;
+    if (scaledHeight < minHeight) return { name, variant: 'outline', isPinned: false };
+    return { name, variant: variantsByIndex[index] ?? 'plain', isPinned: true };
+  });
 }

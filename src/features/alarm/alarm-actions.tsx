@@ -1,12 +1,13 @@
+import Check from 'lucide-react-native/icons/check';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
 
 import { SilenceControl } from '@/components/silence-control';
 import { Button, colors, Note } from '@/design-system';
+import { useIsOffline } from '@/store/connectivity-store';
 
 import type { AlarmAction } from './actions-view-model';
-import { ResolveButton } from './resolve-button';
 import type { AlarmController } from './use-alarm-controller';
 
 interface ActionButtonProps {
@@ -38,42 +39,35 @@ function CallButton({ action: { variant }, controller }: ActionButtonProps) {
 function ActionButton({ action, controller }: ActionButtonProps) {
   const { t } = useTranslation();
   const { name, variant } = action;
-  const { alarm, event, view, openScreen, closeAlarm } = controller;
-  const appearance = { variant, tone: view?.tone };
+  const { event, view, resolution, openScreen, closeAlarm } = controller;
+  const isOffline = useIsOffline();
 
   if (name === 'call') return <CallButton action={action} controller={controller} />;
-  if (name === 'signIn')
-    return <Button {...appearance} label={t('alarm.signIn')} onPress={closeAlarm} />;
+
+  const size = variant === 'plain' ? 'compact' : 'regular';
+  const props = { variant, size, tone: view?.tone, label: t(`alarm.actions.${name}`) } as const;
+
+  if (name === 'signIn') return <Button {...props} onPress={closeAlarm} />;
   // A push does not say what the server allows. The button is disabled rather than absent, so that
   // Call emergency does not move under a finger when the Event arrives.
-  if (!alarm || !event) {
-    const label =
-      name === 'silence' || name === 'resolve' ? t(`alarm.${name}.action`) : t(`alarm.${name}`);
-    const size = variant === 'plain' ? 'compact' : 'regular';
-    return <Button disabled variant={variant} size={size} label={label} onPress={closeAlarm} />;
-  }
+  if (!event) return <Button {...props} disabled onPress={closeAlarm} />;
 
   switch (name) {
     case 'silence':
       return <SilenceControl event={event} variant={variant === 'inverse' ? variant : 'outline'} />;
     case 'resolve':
-      return <ResolveButton {...appearance} alarm={alarm} />;
+      return (
+        <Button
+          {...props}
+          icon={variant === 'plain' ? undefined : Check}
+          disabled={isOffline}
+          onPress={resolution.openDialog}
+        />
+      );
     case 'openDevice':
-      return (
-        <Button
-          {...appearance}
-          label={t('alarm.openDevice')}
-          onPress={() => openScreen(`/devices/${event.deviceId}`)}
-        />
-      );
+      return <Button {...props} onPress={() => openScreen(`/devices/${event.deviceId}`)} />;
     case 'openDetail':
-      return (
-        <Button
-          {...appearance}
-          label={t('alarm.openDetail')}
-          onPress={() => openScreen(`/alerts/${event.id}`)}
-        />
-      );
+      return <Button {...props} onPress={() => openScreen(`/alerts/${event.id}`)} />;
   }
 }
 

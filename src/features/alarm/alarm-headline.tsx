@@ -4,7 +4,12 @@ import { colors, spacing, Text, type IconComponent } from '@/design-system';
 
 import { PulsingRings } from './pulsing-rings';
 
-const MAX_DISPLAY_TITLE_LENGTH = 17;
+const MAX_SHORT_TITLE_LENGTH = 17;
+
+const titleVariants = {
+  spacious: { short: 'display', long: 'title' },
+  compact: { short: 'title', long: 'heading' },
+} as const;
 
 interface AlarmHeadlineProps {
   icon: IconComponent;
@@ -25,17 +30,18 @@ export function AlarmHeadline({
   isCompact,
 }: AlarmHeadlineProps) {
   const align = isCompact ? 'left' : 'center';
-  const isTitleLarge = !isCompact && title.length <= MAX_DISPLAY_TITLE_LENGTH;
+  const titleLength = title.length > MAX_SHORT_TITLE_LENGTH ? 'long' : 'short';
+  const titleVariant = titleVariants[isCompact ? 'compact' : 'spacious'][titleLength];
 
   return (
     <View style={isCompact ? styles.row : styles.column}>
-      <PulsingRings icon={icon} size={isCompact ? 76 : 136} isPulsing={isPulsing} />
+      <PulsingRings icon={icon} size={isCompact ? 60 : 136} isPulsing={isPulsing} />
       <View style={isCompact ? styles.rowText : styles.columnText}>
-        <Text role="heading" variant={isTitleLarge ? 'display' : 'title'} align={align}>
+        <Text role="heading" variant={titleVariant} align={align}>
           {title}
         </Text>
         {location ? (
-          <Text variant={isCompact ? 'action' : 'heading'} align={align} isTabular>
+          <Text variant={isCompact ? 'action' : 'heading'} align={align}>
             {location}
           </Text>
         ) : null}

@@ -15,6 +15,7 @@ import { listAlarmActions } from './actions-view-model';
 import { AlarmActions } from './alarm-actions';
 import { AlarmHeader } from './alarm-header';
 import { AlarmSummary } from './alarm-summary';
+import { ResolveDialog } from './resolve-dialog';
 import { useAlarmController } from './use-alarm-controller';
 import { useEmergencyCall, type EmergencyCall } from './use-emergency-call';
 
@@ -57,6 +58,7 @@ function AlarmLayout({ eventId, call }: { eventId: string; call: EmergencyCall }
       <AlarmHeader controller={controller} />
       <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.content}>
         <AlarmSummary controller={controller} isCompact={isCompact} />
+        <View style={styles.fill} />
         <AlarmActions
           controller={controller}
           actions={actions.filter(({ isPinned }) => !isPinned)}
@@ -74,6 +76,7 @@ function AlarmLayout({ eventId, call }: { eventId: string; call: EmergencyCall }
           actions={actions.filter(({ isPinned }) => isPinned)}
         />
       </View>
+      <ResolveDialog controller={controller} />
     </View>
   );
 }
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: {
     ...contentColumnStyle,
+    flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,

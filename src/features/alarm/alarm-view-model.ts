@@ -15,6 +15,8 @@ import { isHazard } from '@/models/hazard';
 
 import type { Alarm } from './alarm';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export type AlarmStage =
   'sounding' | 'warning' | 'silenced' | 'resolved' | 'deviceRemoved' | 'ended';
 
@@ -135,12 +137,13 @@ export function describeResolution({ resolvedBy, endedAt }: Alarm, context: Alar
 
 export function getAlarmView(alarm: Alarm, context: AlarmContext) {
   const stage = getStage(alarm, context);
+  const period = describePeriod(alarm, stage, context.now)?.replace(/\s/g, NO_BREAK_SPACE);
   return {
     stage,
     tone: getTone(alarm, stage),
     title: getTitle(alarm, stage),
     location: joinDetails(alarm.room, describeLevel(alarm)),
-    source: joinDetails(alarm.deviceName, describePeriod(alarm, stage, context.now)),
+    source: joinDetails(alarm.deviceName, period),
     guidance: getGuidance(alarm, stage, context),
   };
 }

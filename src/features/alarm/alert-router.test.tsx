@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import type { PushData } from '@/models';
@@ -159,6 +160,19 @@ describe('other pushes', () => {
     act(() => deliverPush({ data: { kind: 'home', homeId: cabin.id }, wasTapped: true }));
 
     expect(await screen.findByText(cabin.name)).toBeVisible();
+  });
+
+  it('closes the open screens for a tapped home push', async () => {
+    const app = await openDashboard();
+    act(() =>
+      app.deliverPush({ data: { kind: 'device', deviceId: detector.id }, wasTapped: true }),
+    );
+    await screen.findByRole('button', { name: 'Back' });
+
+    act(() => app.deliverPush({ data: { kind: 'home' }, wasTapped: true }));
+
+    await waitForPath(app, '/');
+    expect(router.canGoBack()).toBe(false);
   });
 
   it('does not navigate without a tap', async () => {

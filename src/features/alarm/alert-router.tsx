@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import { createContext, useState, type ReactNode } from 'react';
 
 import { usePushListener } from '@/application/push/use-push-listener';
@@ -18,6 +18,12 @@ function addAlarm(alarms: Record<string, Alarm>, alarm: Alarm): Record<string, A
   return isOutdated ? alarms : { ...alarms, [alarm.id]: alarm };
 }
 
+function openRoute(href: Href): void {
+  // `navigate` would stack a second Dashboard on the open screens.
+  if (href === '/' && router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
 /** Opens the screen of each tapped push, and the Alarm Screen for each new alarm. */
 export function AlertRouter({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
@@ -27,7 +33,7 @@ export function AlertRouter({ children }: { children: ReactNode }) {
   function openTappedPush(data: PushData, alarm: Alarm | undefined) {
     if (isSignedIn && data.homeId) selectHome(data.homeId);
     if (data.kind === 'alarm' && data.eventId) openAlarm(data.eventId, alarm);
-    else if (isSignedIn) router.navigate(getPushRoute(data));
+    else if (isSignedIn) openRoute(getPushRoute(data));
   }
 
   usePushListener(({ data, wasTapped }) => {

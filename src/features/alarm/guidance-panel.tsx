@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, Text } from '@/design-system';
+import { colors, radii, spacing, Text, useStackedLayout } from '@/design-system';
 
 import type { Guidance } from './alarm-view-model';
 
 function Step({ number, text }: { number: number; text: string }) {
+  const isStacked = useStackedLayout();
+
   return (
-    <View accessible role="listitem" style={styles.step}>
+    <View accessible role="listitem" style={[styles.step, isStacked && styles.narrowStep]}>
       <View style={styles.stepNumber}>
         <Text variant="captionStrong" color={colors.onColor} maxFontSizeMultiplier={1.2}>
           {number}
         </Text>
       </View>
-      <Text variant="action" style={styles.stepText}>
+      <Text variant={isStacked ? 'label' : 'action'} style={styles.stepText}>
         {text}
       </Text>
     </View>
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
   },
   steps: { gap: spacing.md },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  narrowStep: { gap: spacing.sm, marginHorizontal: -spacing.xs },
   stepNumber: {
     width: spacing.xl,
     height: spacing.xl,

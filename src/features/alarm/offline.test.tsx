@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanup, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/application/services/api-transport';
 import type { DeviceEvent } from '@/models';
@@ -13,11 +13,18 @@ const CACHE_WRITE_DELAY_MS = 3_000;
 const device = buildDevice('smokeCo');
 const smoke = buildAlarm(device, 'smoke');
 
+// The cache persister is throttled, and never writes again if a test discards its pending timer.
+async function quitApp() {
+  cleanup();
+  await jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS);
+}
+
+afterEach(quitApp);
+
 async function runOnlineSession(events: DeviceEvent[] = []) {
-  const { unmount } = renderApp({ devices: [device], events });
+  renderApp({ devices: [device], events });
   await screen.findByLabelText(/^Smoke alarm, Kitchen/, { includeHiddenElements: true });
-  await advanceTime(CACHE_WRITE_DELAY_MS);
-  unmount();
+  await quitApp();
 }
 
 describe('a cold start without a network', () => {

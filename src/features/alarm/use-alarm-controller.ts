@@ -1,8 +1,12 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { useState } from 'react';
 
 import { closeScreen } from '@/application/navigation';
+import { applyEvent } from '@/application/realtime/cache-updates';
 import { useAnnouncement } from '@/application/use-announcement';
+import { useApi } from '@/application/use-api';
+import { useConfirmedAction } from '@/application/use-confirmed-action';
 
 import { getAlarmView } from './alarm-view-model';
 import { useAcknowledgement } from './use-acknowledgement';
@@ -11,6 +15,8 @@ import type { EmergencyCall } from './use-emergency-call';
 import { usePhoneSignal } from './use-phone-signal';
 
 export function useAlarmController(eventId: string, call: EmergencyCall) {
+  const api = useApi();
+  const queryClient = useQueryClient();
   const data = useAlarmData(eventId);
   const { alarm, context, homeName } = data;
   const view = alarm && getAlarmView(alarm, context);
@@ -21,6 +27,13 @@ export function useAlarmController(eventId: string, call: EmergencyCall) {
   const isMuted = call.mayBeInCall || mutedSequence === alarm?.notificationSequence;
   usePhoneSignal(alarm, view?.stage === 'sounding' && !isMuted);
   useAnnouncement(view && [view.title, alarm.room, homeName].filter(Boolean).join('. '));
+
+  const resolution = useConfirmedAction(async () => {
+    const event = await api.sendRequest('POST /v1/events/{eventId}/resolution', {
+      path: { eventId },
+    });
+    applyEvent(queryClient, event);
+  });
 
   function toggleMute() {
     call.endCall();
@@ -47,6 +60,7 @@ export function useAlarmController(eventId: string, call: EmergencyCall) {
     ...data,
     view,
     call,
+    resolution,
     isMuted,
     acknowledgeAlarm,
     openScreen,

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
 import { queryKeys } from '@/application/queries/query-keys';
@@ -25,6 +26,8 @@ export function useAlarmNavigation() {
     if (alarm && !wasPresented(alarm)) presentedAlarms.current.set(eventId, alarm);
     if (displayedEventId.current === eventId) return;
     displayedEventId.current = eventId;
+    // An open keyboard would cover Call emergency.
+    Keyboard.dismiss();
     router.navigate(`/alarm/${eventId}`);
   }
 

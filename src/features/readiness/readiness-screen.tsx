@@ -32,9 +32,9 @@ export function ReadinessScreen() {
   const isTestPinned = !useStackedLayout() || !nextStep;
   const fix = nextStep?.fix;
 
+  const testResult = testAlert.state && <TestAlertBanner state={testAlert.state} />;
   const testControls = (
     <>
-      {testAlert.state && <TestAlertBanner state={testAlert.state} />}
       {isOffline && <Note icon={WifiOff} text={t('readiness.test.offline')} />}
       <Button
         variant="secondary"
@@ -48,6 +48,7 @@ export function ReadinessScreen() {
 
   const footer = (
     <>
+      {isTestPinned && testResult}
       {nextStep && <Note icon={Info} text={nextStep.instruction} />}
       {fix && <Button label={t(`readiness.fixes.${fix}`)} onPress={() => applyFix(fix)} />}
       {isTestPinned && testControls}
@@ -69,6 +70,7 @@ export function ReadinessScreen() {
           <CheckRow key={check.id} check={check} isChecking={isChecking} />
         ))}
       </List>
+      {!isTestPinned && testResult}
       {!isTestPinned && testControls}
     </Screen>
   );
