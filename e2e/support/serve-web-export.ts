@@ -9,7 +9,8 @@ import { PROJECT_ROOT, runCommand } from '@dev/scripts/commands';
 
 const root = path.join(PROJECT_ROOT, 'dev/dist');
 
-runCommand('npx expo export --no-minify --platform web dev');
+// The project directory must follow an option's value; after a flag, Expo takes it as that flag's value.
+runCommand('npx expo export --no-minify --platform web --output-dir dist dev');
 
 const app = new Hono().use(serveStatic({ root }), serveStatic({ root, path: 'index.html' }));
 serve({ fetch: app.fetch, hostname: 'localhost', port: ports.app });
