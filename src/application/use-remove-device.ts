@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import type { Device } from '@/models';
 
@@ -6,20 +6,16 @@ import { queryKeys } from './queries/query-keys';
 import { applyHomeChange } from './realtime/cache-updates';
 import { useApi } from './use-api';
 
-/** Removes a device from its home, or cancels its unfinished pairing. */
-export function useRemoveDevice({ retryCount = 0 } = {}) {
+/** Returns a function that removes a device from its home, or cancels its unfinished pairing. */
+export function useRemoveDevice(): (device: Device) => Promise<void> {
   const api = useApi();
   const queryClient = useQueryClient();
 
-  return useMutation({
-    retry: retryCount,
-    mutationFn: ({ id }: Device) =>
-      api.sendRequest('DELETE /v1/devices/{deviceId}', { path: { deviceId: id } }),
-    onSuccess: (_, { id, homeId }) => {
-      queryClient.setQueryData<Device[]>(queryKeys.devices(homeId), (devices) =>
-        devices?.filter((device) => device.id !== id),
-      );
-      applyHomeChange(queryClient, homeId);
-    },
-  });
+  return async function removeDevice({ id, homeId }) {
+    await api.sendRequest('DELETE /v1/devices/{deviceId}', { path: { deviceId: id } });
+    queryClient.setQueryData<Device[]>(queryKeys.devices(homeId), (devices) =>
+      devices?.filter((device) => device.id !== id),
+    );
+    applyHomeChange(queryClient, homeId);
+  };
 }

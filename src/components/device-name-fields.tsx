@@ -8,7 +8,7 @@ import { nameSchema } from '@/application/forms';
 import { useDevicesQuery } from '@/application/queries/device-queries';
 import { colors, pressedStyle, radii, sizes, spacing, Text, tones } from '@/design-system';
 
-import { FormTextField } from './form-fields';
+import { FormTextField, getNextKeyProps } from './form-fields';
 
 const MAX_SUGGESTION_COUNT = 9;
 
@@ -67,9 +67,7 @@ export function DeviceNameFields({ form, homeId, onSubmit }: DeviceNameFieldsPro
         label={t('device.fields.room')}
         placeholder={t('device.fields.roomPlaceholder')}
         autoComplete="off"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('name')}
+        {...getNextKeyProps(() => form.setFocus('name'))}
       />
       <RoomSuggestions form={form} homeId={homeId} />
       <FormTextField

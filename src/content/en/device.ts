@@ -33,11 +33,10 @@ export const device = {
       awaitingClear: 'The alarm hasn’t cleared yet.',
       falling: 'Carbon monoxide was elevated. Keep airing the room.',
       unreliable: 'This carbon monoxide reading may be wrong.',
-      old: 'Last carbon monoxide reading, {{time}}',
-      missing: 'No carbon monoxide reading',
+      old: 'Last carbon monoxide reading, {{age}}',
+      missing: 'Waiting for a carbon monoxide reading',
     },
     peak: '24-hour peak {{value}}',
-    peakTime: '{{day}}, {{time}}',
     explanation:
       'Carbon monoxide is a poisonous gas that you can’t see or smell. It comes from anything that burns fuel: furnaces, water heaters, stoves, fireplaces and cars. Headache, dizziness and nausea are the first signs.',
     levels: {

@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { Banner, Button, Text } from '@/design-system';
+import { ScreenIntro } from '@/components/screen-intro';
+import { Banner, Button } from '@/design-system';
 import type { DeviceIdentity } from '@/models';
 
 import { StepScreen, type Flow } from './step-screen';
@@ -33,12 +33,7 @@ export function ScanStep({ flow, hasCameraAccess, onIdentified, onTypeSerial }: 
 
   return (
     <StepScreen flow={flow} footer={footer}>
-      <View>
-        <Text role="heading" variant="title">
-          {t('addDevice.scan.title')}
-        </Text>
-        <Text>{t('addDevice.scan.message')}</Text>
-      </View>
+      <ScreenIntro title={t('addDevice.scan.title')} message={t('addDevice.scan.message')} />
       {problem && (
         <Banner
           tone="danger"

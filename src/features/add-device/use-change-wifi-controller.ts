@@ -21,12 +21,12 @@ export function useChangeWifiController(device: Device) {
   const form = useWifiForm();
   const { registerDevice } = usePairing(device.homeId);
   const { attempt, connectedDevice, connectDevice, abortConnection } = useDeviceConnection();
-  const [isResumingPairing] = useState(device.state === 'pairing');
-  const purpose = isResumingPairing ? 'resumePairing' : 'changeWifi';
+  const [wasPairing] = useState(device.state === 'pairing');
+  const purpose = wasPairing ? 'resumePairing' : 'changeWifi';
   const { id: deviceId, serial, model, name, room } = device;
 
   async function prepareDevice() {
-    if (isResumingPairing) return registerDevice({ serial, model, name, room });
+    if (device.state === 'pairing') return registerDevice({ serial, model, name, room });
     return { device: await api.sendRequest('GET /v1/devices/{deviceId}', { path: { deviceId } }) };
   }
 

@@ -47,7 +47,8 @@ function useCheckedInDevice(baseline?: Device, phase?: ConnectionPhase): Device 
     queryFn: deviceId
       ? () => api.sendRequest('GET /v1/devices/{deviceId}', { path: { deviceId } })
       : skipToken,
-    refetchInterval: CHECK_IN_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      hasErrorCode(state.error, 'notFound') ? false : CHECK_IN_POLL_INTERVAL_MS,
   });
   return baseline && device && hasCheckedIn(device, baseline, phase) ? device : undefined;
 }

@@ -1,8 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { useApi } from '@/application/use-api';
 import { useRemoveDevice } from '@/application/use-remove-device';
-import type { Device, DeviceRequest } from '@/models';
+import type { DeviceRequest } from '@/models';
 
 // The phone may still be on the hotspot. If every retry fails, the server expires the pairing.
 const CANCEL_RETRY_COUNT = 4;
@@ -10,23 +11,31 @@ const CANCEL_RETRY_COUNT = 4;
 /** Starts a pairing on the server, and removes it if the user abandons it. */
 export function usePairing(homeId: string) {
   const api = useApi();
-  const { mutate: removeDevice } = useRemoveDevice({ retryCount: CANCEL_RETRY_COUNT });
+  const removeDevice = useRemoveDevice();
+  const { mutate: removeUnpairedDevice } = useMutation({
+    retry: CANCEL_RETRY_COUNT,
+    mutationFn: async (deviceId: string) => {
+      const device = await api.sendRequest('GET /v1/devices/{deviceId}', { path: { deviceId } });
+      // A device that checked in meanwhile is a working alarm, which a late retry must not remove.
+      if (device.state === 'pairing') await removeDevice(device);
+    },
+  });
   // A promise, so that a cancellation also covers a registration that is still in flight.
-  const pairingDeviceRef = useRef<Promise<Device | undefined>>(undefined);
+  const deviceIdRef = useRef<Promise<string | undefined>>(undefined);
 
   function registerDevice(body: DeviceRequest) {
-    const previousDevice = pairingDeviceRef.current;
+    const previousDeviceId = deviceIdRef.current;
     const request = api.sendRequest('POST /v1/homes/{homeId}/devices', { path: { homeId }, body });
-    pairingDeviceRef.current = request.then(
-      ({ device }) => device,
-      () => previousDevice,
+    deviceIdRef.current = request.then(
+      ({ device }) => device.id,
+      () => previousDeviceId,
     );
     return request;
   }
 
   function cancelPairing() {
-    void pairingDeviceRef.current?.then((device) => device && removeDevice(device));
-    pairingDeviceRef.current = undefined;
+    void deviceIdRef.current?.then((deviceId) => deviceId && removeUnpairedDevice(deviceId));
+    deviceIdRef.current = undefined;
   }
 
   return { registerDevice, cancelPairing };

@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/application/services';
-import { FormPasswordField, FormTextField } from '@/components/form-fields';
+import { FormPasswordField, FormTextField, getNextKeyProps } from '@/components/form-fields';
 import { Banner, Button, Note, Text } from '@/design-system';
 import type { DeviceIdentity } from '@/models';
 
@@ -63,9 +63,7 @@ export function WifiStep(props: WifiStepProps) {
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextKeyProps(() => form.setFocus('password'))}
       />
       {bandWarning && (
         <Banner

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { coBandTones } from '@/components/band-tones';
 import { formatMeasure } from '@/content/format-measure';
 import { joinDetails } from '@/content/format-text';
-import { formatTime, formatTimeOrDate } from '@/content/format-time';
+import { formatAge, formatTime } from '@/content/format-time';
 import type { Tone } from '@/design-system';
 import type { CoPeak, Device, DeviceEvent, Reading } from '@/models';
 
@@ -42,8 +42,8 @@ export function getCoLevel(
   const { coPpm, coBand } = reading;
   const isUnconfirmedZero = coBand === 'none' && !isCurrent;
   if (isAfter(now, reading.staleAt) || isUnconfirmedZero) {
-    const time = formatTimeOrDate(reading.at, now);
-    return { coPpm, meaning: t('device.co.meanings.old', { time }), tone: 'neutral' };
+    const age = formatAge(reading.at, now).toLowerCase();
+    return { coPpm, meaning: t('device.co.meanings.old', { age }), tone: 'neutral' };
   }
   if (coBand === 'none' && hasProblem(device, 'coElevated')) {
     return { coPpm, meaning: t('device.co.meanings.falling'), tone: 'neutral' };

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { closeScreen } from '@/application/navigation';
@@ -10,7 +11,9 @@ import type { Device } from '@/models';
 export function useDeviceRemoval(device: Device) {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
-  const { mutate, isPending, isSuccess, error, reset } = useRemoveDevice();
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
+    mutationFn: useRemoveDevice(),
+  });
 
   useScreenExit(isSuccess, () => {
     closeScreen();

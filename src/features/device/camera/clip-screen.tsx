@@ -12,7 +12,8 @@ import { useApi } from '@/application/use-api';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
-import { Banner, Card, colors, ListRow, Note, radii, sizes, Text } from '@/design-system';
+import { ScreenIntro } from '@/components/screen-intro';
+import { Banner, Card, colors, ListRow, Note, radii, sizes } from '@/design-system';
 
 import { formatClipTime } from './clip-row';
 
@@ -69,12 +70,7 @@ export function ClipScreen() {
       />
       {event && (
         <>
-          <View>
-            <Text role="heading" variant="title">
-              {t('camera.motion')}
-            </Text>
-            <Text>{formatClipTime(event)}</Text>
-          </View>
+          <ScreenIntro title={t('camera.motion')} message={formatClipTime(event)} />
           <Card holdsRow>
             <ListRow
               leading={<DeviceIllustration model="camera" size={sizes.field} tone="neutral" />}
