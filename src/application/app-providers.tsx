@@ -5,11 +5,13 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { createQueryClient, persistOptions } from './queries/query-cache';
+import { createQueryClient } from './queries/query-cache';
+import { createPersistOptions } from './queries/stored-queries';
 import { ServicesContext, type Services } from './services';
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
 
   return (
     <ServicesContext value={services}>

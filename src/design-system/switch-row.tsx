@@ -18,8 +18,8 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
           value={isOn}
           onValueChange={onChange}
           disabled={content.disabled}
-          trackColor={{ false: colors.controlBorder, true: tones.good.accent }}
-          thumbColor={colors.text}
+          trackColor={{ false: colors.controlBorder, true: tones.good.panel }}
+          thumbColor={isOn ? tones.good.accent : colors.text}
           ios_backgroundColor={colors.controlBorder}
         />
       }

@@ -1,7 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { QueryClient } from '@tanstack/react-query';
 
 import { useConnectivityStore } from '@/store/connectivity-store';
 
@@ -45,29 +42,4 @@ export function useLiveQueryOptions() {
   } as const;
 }
 
-export const queryPersister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'larum-query-cache',
-});
-
-function isPaged(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
-}
-
-/** Keeps the stored cache under Android's 2 MB limit for one AsyncStorage value. */
-function keepFirstPage(data: unknown): unknown {
-  if (!isPaged(data)) return data;
-  return { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
-}
-
-export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: queryPersister,
-  maxAge: Infinity,
-  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-  dehydrateOptions: {
-    // Data whose refetch failed is kept too: it is what the app shows offline.
-    shouldDehydrateQuery: ({ meta, state }) =>
-      meta?.isPersisted === true && state.data !== undefined,
-    serializeData: keepFirstPage,
-  },
-};
+export { queryPersister } from './stored-queries';
