@@ -19,7 +19,7 @@ test('an invited user joins with the e-mailed code', async ({
   const code = await waitForEmailedCode(invitee.email);
 
   await openApp({ account: invitee });
-  await pressButton(page, /^Join with a code/);
+  await pressButton(page, /Join with a code/);
   await fillForm(page, { 'Invitation code': `\u200B${code.toLowerCase().replaceAll('-', '')} ` });
   await pressButton(page, 'Join home');
 

@@ -27,8 +27,13 @@ export async function startSession(
 ): Promise<void> {
   // A password reset can replace a session. Ending that one first makes the socket reconnect and
   // the push token register again, since both belong to a session.
-  if (useSessionStore.getState().status === 'signedIn') {
+  const previousToken = useSessionStore.getState().token;
+  if (previousToken) {
     await endSession(services, queryClient, 'signedOut');
+    // Refused unless it is another account's session, which the reset did not revoke.
+    await services.apiTransport
+      .sendRequest('POST /v1/auth/sign-out', {}, previousToken)
+      .catch(() => undefined);
   }
   await services.tokenStorage.writeToken(token);
   queryClient.removeQueries();

@@ -16,7 +16,7 @@ export const auth = {
     expired: {
       title: 'You’ve been signed out',
       message:
-        'Your sign-in ran out, or your password was changed. Sign in to keep getting alarms.',
+        'Your sign-in expired, or your password was changed. Sign in to keep getting alarms.',
     },
   },
   signUp: {

@@ -8,8 +8,7 @@ export const contacts = {
   },
   empty: {
     title: 'No contacts yet',
-    owner:
-      'Add a neighbor or a relative who can get help while you’re away. They don’t need the app.',
+    owner: 'Add a neighbor or a relative who can get help while you’re away.',
     member: 'The home’s owner can add people to message about an alarm while you’re away.',
   },
   add: 'Add contact',

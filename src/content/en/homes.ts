@@ -24,7 +24,12 @@ export const homes = {
     join: 'Join with a code',
     joinDetail: 'If someone invited you to theirs',
   },
-  create: { title: 'Create Home', headline: 'Where is home?', action: 'Create home' },
+  create: {
+    title: 'Create Home',
+    headline: 'Where is home?',
+    joinLink: 'Invited to one? Join with a code',
+    action: 'Create home',
+  },
   name: { label: 'Name', placeholder: 'Home, Lake House…' },
   address: {
     label: 'Street address (optional)',
@@ -34,7 +39,7 @@ export const homes = {
     action: 'Use my location',
     required: 'Set your home’s location to continue.',
     mapPrompt: 'Tap the map to place your home',
-    privacy: 'This tells home from away. Your movements stay on this phone.',
+    privacy: 'Used to tell whether you’re home or away.',
     mapHint: 'Drag the pin. Inside this {{radiusM}} m circle, you count as home.',
     withoutMap: {
       unset: 'No location yet',

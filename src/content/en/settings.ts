@@ -23,14 +23,14 @@ export const settings = {
     blocked: {
       title: 'Notifications are off',
       message: 'None of these will reach this phone.',
-      action: 'Fix',
+      action: 'Turn on',
     },
     required: {
       title: 'Always on, for your safety',
       alarms: { title: 'Alarms', detail: 'Smoke, carbon monoxide, leaks and freezing' },
       coElevated: {
         title: 'Early carbon monoxide warning',
-        detail: 'When the level stays raised without an alarm',
+        detail: 'A raised level, before an alarm sounds',
       },
     },
     optional: {
@@ -98,7 +98,8 @@ export const settings = {
       },
       presence: {
         title: 'Home or away',
-        detail: 'Only whether you’re home right now. Your position never leaves this phone.',
+        detail:
+          'Whether you’re home now, and whether you were when you answered an alarm. Never your movements.',
       },
       wifi: {
         title: 'Not your Wi-Fi password',

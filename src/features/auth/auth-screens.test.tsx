@@ -65,6 +65,16 @@ describe('Sign up', () => {
     expect(await screen.findByText('Where is home?')).toBeVisible();
   });
 
+  it('asks before discarding its input', async () => {
+    renderApp({ isSignedIn: false });
+    await pressButton('Create account');
+    await fillForm({ 'Your name': 'Casey' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+
   it('carries a taken address over to Sign in', async () => {
     const { api } = renderApp({ isSignedIn: false, route: '/sign-up' });
     api.failRoute('POST /v1/auth/sign-up', 'emailTaken', 'email');
@@ -112,6 +122,18 @@ describe('password reset', () => {
     await advanceTime(1_000);
 
     expect(api.listRequests('PUT /v1/me/push-token').length).toBeGreaterThan(previousCount);
+  });
+
+  it('revokes the session from which it was started', async () => {
+    const { api } = renderApp({ route: '/account/password' });
+    await pressButton('Forgot password?');
+    await pressButton('I already have a code');
+    await fillForm({ Code: 'ABCD-EFGH-2345', 'New password': login.Password });
+
+    await pressButton('Save and sign in');
+
+    await screen.findByRole('heading', { name: 'Homes' });
+    expect(api.listRequests('POST /v1/auth/sign-out')).toHaveLength(1);
   });
 
   it('offers another code only after 60 s', async () => {

@@ -12,7 +12,7 @@ const discs = [
   { radius: 27, opacity: 0.03 },
 ];
 
-export function BrandHalo({ size }: { size: number }) {
+export function BrandHalo({ size = 140 }: { size?: number }) {
   return (
     <View aria-hidden style={[styles.halo, { width: size, height: size }]}>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
@@ -27,7 +27,9 @@ export function BrandHalo({ size }: { size: number }) {
           />
         ))}
       </Svg>
-      <BrandMark size={size * MARK_FRACTION} />
+      <View>
+        <BrandMark size={size * MARK_FRACTION} />
+      </View>
     </View>
   );
 }

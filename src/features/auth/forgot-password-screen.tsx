@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
 import { FormEmailField, FormSubmit } from '@/components/form-fields';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
-import { LinkButton } from '@/design-system';
+import { IconHalo, LinkButton } from '@/design-system';
 
 import { useForgotPasswordController } from './use-forgot-password-controller';
 
@@ -24,6 +25,7 @@ export function ForgotPasswordScreen() {
       }
     >
       <ScreenIntro
+        picture={<IconHalo icon={KeyRound} tone="info" />}
         title={t('auth.forgotPassword.headline')}
         message={t('auth.forgotPassword.message')}
       />

@@ -1,3 +1,5 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +12,7 @@ import {
 import { FormNavigation } from '@/components/form-navigation';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
-import { Note } from '@/design-system';
+import { IconHalo, Note } from '@/design-system';
 
 import { ResendCode } from './resend-code';
 import { useResetPasswordController } from './use-reset-password-controller';
@@ -27,17 +29,13 @@ export function ResetPasswordScreen() {
         <FormSubmit control={control} label={t('auth.resetPassword.action')} onPress={submitForm} />
       }
     >
-      {email ? (
-        <ScreenIntro
-          title={t('auth.resetPassword.sentHeadline')}
-          message={t('auth.resetPassword.sentMessage', { email })}
-        />
-      ) : (
-        <ScreenIntro
-          title={t('auth.resetPassword.headline')}
-          message={t('auth.resetPassword.message')}
-        />
-      )}
+      <ScreenIntro
+        picture={<IconHalo icon={email ? MailCheck : KeyRound} tone="info" />}
+        title={t(email ? 'auth.resetPassword.sentHeadline' : 'auth.resetPassword.headline')}
+        message={
+          email ? t('auth.resetPassword.sentMessage', { email }) : t('auth.resetPassword.message')
+        }
+      />
       <FormCodeField
         control={control}
         name="code"

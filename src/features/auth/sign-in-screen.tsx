@@ -12,6 +12,7 @@ import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
 import { Banner, LinkButton } from '@/design-system';
 
+import { BrandHalo } from './brand-halo';
 import { useSignInController } from './use-sign-in-controller';
 
 export function SignInScreen() {
@@ -33,7 +34,11 @@ export function SignInScreen() {
           message={t('auth.signIn.expired.message')}
         />
       ) : (
-        <ScreenIntro title={t('auth.signIn.headline')} message={t('auth.signIn.message')} />
+        <ScreenIntro
+          picture={<BrandHalo />}
+          title={t('auth.signIn.headline')}
+          message={t('auth.signIn.message')}
+        />
       )}
       <FormEmailField
         control={control}

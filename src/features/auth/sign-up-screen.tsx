@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { DiscardGuard } from '@/components/discard-guard';
 import {
   FormEmailField,
   FormNewPasswordField,
@@ -11,11 +12,12 @@ import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
 import { LinkButton } from '@/design-system';
 
+import { BrandHalo } from './brand-halo';
 import { useSignUpController } from './use-sign-up-controller';
 
 export function SignUpScreen() {
   const { t } = useTranslation();
-  const { form, submitForm, openSignIn } = useSignUpController();
+  const { form, submitForm, isDirty, openSignIn } = useSignUpController();
   const { control } = form;
 
   return (
@@ -23,7 +25,11 @@ export function SignUpScreen() {
       title={t('auth.signUp.action')}
       footer={<FormSubmit control={control} label={t('auth.signUp.action')} onPress={submitForm} />}
     >
-      <ScreenIntro title={t('auth.signUp.headline')} message={t('auth.signUp.message')} />
+      <ScreenIntro
+        picture={<BrandHalo />}
+        title={t('auth.signUp.headline')}
+        message={t('auth.signUp.message')}
+      />
       <FormTextField
         control={control}
         name="displayName"
@@ -50,6 +56,7 @@ export function SignUpScreen() {
         onSubmitEditing={submitForm}
       />
       <LinkButton label={t('auth.signUp.signInLink')} onPress={openSignIn} />
+      <DiscardGuard hasUnsavedChanges={isDirty} />
     </Screen>
   );
 }

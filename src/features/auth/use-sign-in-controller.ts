@@ -32,6 +32,6 @@ export function useSignInController() {
     submitForm,
     isExpired,
     openForgotPassword: () => router.push({ pathname: '/forgot-password', params: getParams() }),
-    openSignUp: () => router.replace({ pathname: '/sign-up', params: getParams() }),
+    openSignUp: () => router.dismissTo({ pathname: '/sign-up', params: getParams() }),
   };
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
 import { emailSchema, nameSchema, newPasswordSchema, useFormSubmit } from '@/application/forms';
@@ -22,6 +22,7 @@ export function useSignUpController() {
     resolver: zodResolver(signUpSchema),
     defaultValues: { displayName: '', email, password: '' },
   });
+  const { isDirty } = useFormState({ control: form.control });
   const submitForm = useFormSubmit(form, async (body) => {
     await startSession(await api.sendRequest('POST /v1/auth/sign-up', { body }));
   });
@@ -29,7 +30,8 @@ export function useSignUpController() {
   return {
     form,
     submitForm,
+    isDirty,
     openSignIn: () =>
-      router.replace({ pathname: '/sign-in', params: { email: form.getValues('email') } }),
+      router.push({ pathname: '/sign-in', params: { email: form.getValues('email') } }),
   };
 }

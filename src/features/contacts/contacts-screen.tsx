@@ -10,11 +10,20 @@ import { useDeliveryChannelsQuery } from '@/application/queries/delivery-queries
 import { useContactsQuery } from '@/application/queries/home-queries';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
-import { Button, EmptyState, IconHalo, ListSkeleton, Note, Text } from '@/design-system';
+import { Button, EmptyState, IconHalo, Note, Skeleton, Text } from '@/design-system';
 import type { ContactList, Home } from '@/models';
 
 import { ContactCard } from './contact-card';
 import { MessagePreview } from './message-preview';
+
+const skeleton = (
+  <>
+    <Skeleton height={16} />
+    <Skeleton height={16} width="70%" />
+    <Skeleton height={104} />
+    <Skeleton height={104} />
+  </>
+);
 
 function ContactCards({ home, items, maxCount }: ContactList & { home: Home }) {
   const { t } = useTranslation();
@@ -70,7 +79,7 @@ export function ContactsScreen() {
 
   return (
     <Screen title={t('contacts.title')} footer={footer} onRefresh={contactsQuery.refetch}>
-      <QueryContent query={contactsQuery} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryContent query={contactsQuery} skeleton={skeleton}>
         {(list) => (
           <>
             {list.items.length > 0 ? (

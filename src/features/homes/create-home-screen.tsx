@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useResetToDashboard } from '@/application/home-selection';
 import { AccountButton } from '@/components/account-button';
 import { FormSubmit } from '@/components/form-fields';
 import { FormNavigation } from '@/components/form-navigation';
 import { Screen } from '@/components/screen';
-import { Card, Text } from '@/design-system';
+import { LinkButton, spacing, Text } from '@/design-system';
 
 import { HomeFields } from './home-fields';
-import { JoinHomeRow } from './join-home-row';
 import { LostHomeBanner } from './lost-home-banner';
 import { useCreateHomeController } from './use-create-home-controller';
 
@@ -31,16 +31,24 @@ export function CreateHomeScreen() {
       }
     >
       {isFirstHome && <LostHomeBanner />}
-      {isFirstHome && (
-        <Card holdsRow>
-          <JoinHomeRow />
-        </Card>
-      )}
       <Text role="heading" variant="title">
         {t('homes.create.headline')}
       </Text>
+      {isFirstHome && (
+        <View style={styles.joinLink}>
+          <LinkButton
+            label={t('homes.create.joinLink')}
+            onPress={() => router.push('/invitation')}
+          />
+        </View>
+      )}
       <HomeFields control={control} radiusM={NEW_HOME_RADIUS_M} />
       <FormNavigation control={control} onSaved={resetToDashboard} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The link's touch target is taller than its text and overlaps the gaps around it.
+  joinLink: { marginTop: -spacing.xl, marginBottom: -spacing.sm },
+});

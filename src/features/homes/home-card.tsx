@@ -20,6 +20,7 @@ import type { Home } from '@/models';
 import { useHomeCardController } from './use-home-card-controller';
 
 const RING_SIZE = 60;
+const MAX_HEADING_NAME_LENGTH = 20;
 
 export function HomeCard({ home, onPress }: { home: Home; onPress: () => void }) {
   const { t } = useTranslation();
@@ -41,7 +42,9 @@ export function HomeCard({ home, onPress }: { home: Home; onPress: () => void })
       </SegmentRing>
       <View style={styles.text}>
         <StatusLabel label={label} color={tones[tone].accent} />
-        <Text variant="heading">{home.name}</Text>
+        <Text variant={home.name.length > MAX_HEADING_NAME_LENGTH ? 'action' : 'heading'}>
+          {home.name}
+        </Text>
         <Text variant="caption" numberOfLines={2}>
           {detail}
         </Text>

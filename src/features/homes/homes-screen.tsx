@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 import HousePlus from 'lucide-react-native/icons/house-plus';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,23 +10,15 @@ import { useHomesQuery } from '@/application/queries/home-queries';
 import { AccountButton } from '@/components/account-button';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
-import {
-  Button,
-  EmptyState,
-  IconHalo,
-  List,
-  ListRow,
-  ListSkeleton,
-  Section,
-} from '@/design-system';
+import { Button, EmptyState, IconHalo, List, ListRow, Section, Skeleton } from '@/design-system';
 import type { Home } from '@/models';
 import { selectHome } from '@/store/preferences-store';
 
 import { HomeCard } from './home-card';
-import { JoinHomeRow } from './join-home-row';
 import { LostHomeBanner } from './lost-home-banner';
 
 const openCreateHome = () => router.push('/homes/new');
+const openJoinHome = () => router.push('/invitation');
 
 function NoHomes() {
   const { t } = useTranslation();
@@ -37,11 +30,7 @@ function NoHomes() {
       message={t('homes.empty.message')}
     >
       <Button label={t('homes.add.create')} onPress={openCreateHome} />
-      <Button
-        variant="secondary"
-        label={t('homes.add.join')}
-        onPress={() => router.push('/invitation')}
-      />
+      <Button variant="secondary" label={t('homes.add.join')} onPress={openJoinHome} />
     </EmptyState>
   );
 }
@@ -68,7 +57,12 @@ function HomeList({ homes }: { homes: Home[] }) {
             subtitle={t('homes.add.createDetail')}
             onPress={openCreateHome}
           />
-          <JoinHomeRow />
+          <ListRow
+            icon={MailOpen}
+            title={t('homes.add.join')}
+            subtitle={t('homes.add.joinDetail')}
+            onPress={openJoinHome}
+          />
         </List>
       </Section>
     </>
@@ -93,7 +87,7 @@ export function HomesScreen() {
       }
     >
       <LostHomeBanner />
-      <QueryContent query={homesQuery} skeleton={<ListSkeleton rowCount={2} />}>
+      <QueryContent query={homesQuery} skeleton={<Skeleton height={102} />}>
         {(homes) => (homes.length === 0 ? <NoHomes /> : <HomeList homes={homes} />)}
       </QueryContent>
     </Screen>

@@ -18,7 +18,7 @@ export function InvitationCard({ invitation }: { invitation: Membership }) {
   const email = invitation.invitedEmail;
 
   return (
-    <Card holdsRow>
+    <Card holdsRow style={styles.card}>
       <ListRow leading={<IconDisc icon={Mail} tone={tone} />} title={email} subtitle={label} />
       <View style={styles.actions}>
         <Grid>
@@ -30,7 +30,7 @@ export function InvitationCard({ invitation }: { invitation: Membership }) {
             onPress={resend.mutate}
           />
           <Button
-            variant="plain"
+            variant="secondary"
             size="compact"
             label={t('members.revoke.action')}
             onPress={revocation.openDialog}
@@ -49,5 +49,6 @@ export function InvitationCard({ invitation }: { invitation: Membership }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+  card: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  actions: { padding: spacing.xs },
 });

@@ -41,6 +41,7 @@ function JoinHomeForm() {
       }
     >
       <ScreenIntro
+        picture={<IconHalo icon={MailOpen} tone="info" />}
         title={t(isFromLink ? 'members.join.invitedHeadline' : 'members.join.typedHeadline')}
         message={t(isFromLink ? 'members.join.linkMessage' : 'members.join.typedMessage')}
       />

@@ -2,7 +2,7 @@ import UserRoundMinus from 'lucide-react-native/icons/user-round-minus';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
-import { Avatar, Badge, IconButton, ListRow } from '@/design-system';
+import { Avatar, Badge, IconButton, ListRow, useStackedLayout } from '@/design-system';
 import type { Membership } from '@/models';
 
 import { useMembershipRemoval } from './use-membership-actions';
@@ -21,6 +21,9 @@ export function MemberRow({ member, isCurrentUser, canRemove }: MemberRowProps) 
     t('members.remove.done', { name }),
   );
 
+  const isStacked = useStackedLayout();
+  const roleLabel = member.role === 'owner' ? t('homes.roles.owner') : undefined;
+  const roleBadge = roleLabel && !isStacked && <Badge tone="neutral" label={roleLabel} />;
   const removeButton = canRemove && (
     <IconButton
       icon={UserRoundMinus}
@@ -35,13 +38,8 @@ export function MemberRow({ member, isCurrentUser, canRemove }: MemberRowProps) 
         leading={<Avatar name={name} />}
         title={isCurrentUser ? t('members.ownName', { name }) : name}
         subtitle={member.email}
-        trailing={
-          member.role === 'owner' ? (
-            <Badge tone="neutral" label={t('homes.roles.owner')} />
-          ) : (
-            removeButton
-          )
-        }
+        value={isStacked ? roleLabel : undefined}
+        trailing={roleLabel ? roleBadge : removeButton}
       />
       <ConfirmDialog
         {...dialogProps}
