@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { QrScannerProps } from '@/application/services/camera';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
-import { colors, spacing } from '@/design-system';
+import { colors, spacing, Text } from '@/design-system';
 import { deviceModelValues, type DeviceIdentity } from '@/models';
 
 interface UnpairedDevices {
@@ -35,29 +35,26 @@ export function createSimulatorScanner(simulatorUrl: string) {
 
     return (
       <View style={[StyleSheet.absoluteFill, styles.viewfinder, isTorchOn && styles.lit]}>
-        {firstOfEachModel.map(({ model, qrText }) => (
-          <Pressable
-            key={model}
-            role="button"
-            aria-label={`Scan ${model}`}
-            onPress={() => onScan(qrText)}
-          >
-            <DeviceIllustration model={model} size={48} tone="info" />
-          </Pressable>
-        ))}
+        <Text variant="caption">Simulator: tap a device to scan it</Text>
+        <View style={styles.devices}>
+          {firstOfEachModel.map(({ model, qrText }) => (
+            <Pressable
+              key={model}
+              role="button"
+              aria-label={`Scan ${model}`}
+              onPress={() => onScan(qrText)}
+            >
+              <DeviceIllustration model={model} size={48} tone="info" />
+            </Pressable>
+          ))}
+        </View>
       </View>
     );
   };
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingTop: spacing.md,
-    backgroundColor: colors.raised,
-  },
+  viewfinder: { alignItems: 'center', paddingTop: spacing.sm, backgroundColor: colors.raised },
+  devices: { flexDirection: 'row', gap: spacing.xs },
   lit: { backgroundColor: colors.barBorder },
 });

@@ -13,7 +13,7 @@ test('the four steps', async ({ page, home, openApp, scanQrCode, captureScreen }
   await captureScreen('scan');
 
   await scanQrCode((await createUnpairedDevice('camera')).qrText);
-  await expect(page.getByText('This camera is retired')).toBeVisible();
+  await expect(page.getByText('No longer supported')).toBeVisible();
   await captureScreen('scan-refused');
 
   await scanQrCode(device.qrText);

@@ -74,6 +74,12 @@ test('problems', async ({ page, home, openApp, captureScreen }) => {
 
   await device.updateSettings({ fixedMeasurements: { coPpm: 45 } });
   await captureProblem('co-elevated', 'The siren hasn’t sounded');
+  await page
+    .getByRole('button', { name: /45 ppm/ })
+    .first()
+    .click();
+  await captureScreen('co-explanation');
+  await getButton(page, 'Close').click();
   await device.updateSettings({ fixedMeasurements: { coPpm: 8 }, onMainsPower: false });
   await captureProblem('power-lost', 'It lost power');
   await device.updateSettings({ fixedMeasurements: {}, onMainsPower: true, faults: ['coSensor'] });
@@ -89,7 +95,7 @@ test('problems', async ({ page, home, openApp, captureScreen }) => {
   await captureScreen('problem-health');
 });
 
-test('alarms', async ({ page, home, openApp, captureScreen }) => {
+test('CO alarm', async ({ page, home, openApp, captureScreen }) => {
   const device = await home.pairDevice('coIaq');
   await openApp({ account: home.account, route: `/devices/${device.id}` });
   await expect(getButton(page, 'Test alarm')).toBeEnabled();
@@ -108,6 +114,25 @@ test('alarms', async ({ page, home, openApp, captureScreen }) => {
   await home.account.sendRequest('POST', `/v1/events/${id}/resolution`);
   await expect(page.getByText('Marked resolved, but not cleared')).toBeVisible();
   await captureScreen('alarm-awaiting-clear');
+});
+
+test('smoke, leak and poor air', async ({ page, home, openApp, captureScreen }) => {
+  const devices = {
+    smoke: await home.pairDevice('smokeCoIaq'),
+    leak: await home.pairDevice('leakFreeze'),
+  };
+  await devices.smoke.sendEpisode('poorAir');
+  await devices.smoke.raiseHazard('smoke');
+  await devices.leak.raiseHazard('leak');
+  await devices.leak.takeOffline();
+
+  for (const [name, device] of Object.entries(devices)) {
+    await openApp({ account: home.account, route: `/devices/${device.id}` });
+    await page.waitForURL(/\/alarm\//);
+    await page.goBack();
+    await expect(page.getByText(/Another device in this home/)).toBeVisible();
+    await captureScreen(`alarm-${name}`);
+  }
 });
 
 test('management with long names', async ({ page, home, openApp, captureScreen }) => {

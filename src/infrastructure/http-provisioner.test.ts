@@ -77,3 +77,15 @@ it('sends nothing after an abort', async () => {
 
   expect(adapter).not.toHaveBeenCalled();
 });
+
+it('joins for a second attempt only after the first has ended', async () => {
+  adapter.mockReturnValue(new Promise(() => undefined));
+  const provisioner = createHttpProvisioner(hotspot);
+  const { signal } = new AbortController();
+
+  void provisioner.provisionDevice(device, request, signal);
+  void provisioner.provisionDevice(device, request, signal);
+  await jest.runAllTimersAsync();
+
+  expect(hotspot.joinHotspot).toHaveBeenCalledTimes(1);
+});

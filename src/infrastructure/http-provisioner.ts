@@ -32,6 +32,7 @@ export class HotspotError extends Error {
 export interface DeviceHotspot {
   /** Resolves to the device's base URL, or rejects with a `HotspotError`. */
   joinHotspot(device: DeviceIdentity): Promise<string>;
+  /** Never rejects. */
   leaveHotspot(device: DeviceIdentity): Promise<void>;
 }
 
@@ -53,18 +54,27 @@ async function postCredentials(deviceUrl: string, request: ProvisionRequest, sig
 }
 
 export function createHttpProvisioner(hotspot: DeviceHotspot): DeviceProvisioner {
+  let previousAttempt: Promise<unknown> = Promise.resolve();
+
+  const runAttempt: DeviceProvisioner['provisionDevice'] = async (device, request, signal) => {
+    try {
+      const deviceUrl = await hotspot.joinHotspot(device);
+      const answer = await postCredentials(deviceUrl, request, signal);
+      return answer.ok ? 'accepted' : answer.reason;
+    } catch (error) {
+      // An axios error is discarded, because it holds the request and so the Wi-Fi password.
+      return error instanceof HotspotError ? error.failure : 'deviceNotFound';
+    } finally {
+      await hotspot.leaveHotspot(device);
+    }
+  };
+
   return {
-    async provisionDevice(device, request, signal) {
-      try {
-        const deviceUrl = await hotspot.joinHotspot(device);
-        const answer = await postCredentials(deviceUrl, request, signal);
-        return answer.ok ? 'accepted' : answer.reason;
-      } catch (error) {
-        // An axios error is discarded, because it holds the request and so the Wi-Fi password.
-        return error instanceof HotspotError ? error.failure : 'deviceNotFound';
-      } finally {
-        await hotspot.leaveHotspot(device);
-      }
+    // Attempts run in sequence, because an aborted one still leaves the hotspot when it ends.
+    provisionDevice(device, request, signal) {
+      const attempt = previousAttempt.then(() => runAttempt(device, request, signal));
+      previousAttempt = attempt;
+      return attempt;
     },
   };
 }

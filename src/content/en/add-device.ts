@@ -1,4 +1,5 @@
 const restartSetupMode = 'Hold the device’s button for 5 seconds, until its light blinks blue.';
+const ceilingPlacement = 'Best on the ceiling, at least 10 feet (3 m) from the stove.';
 
 export const addDevice = {
   title: 'Add Device',
@@ -27,7 +28,7 @@ export const addDevice = {
       title: 'Device already registered',
       advice: 'It’s already in a home. To move it, that home’s owner removes it in Larum first.',
     },
-    deviceRetired: { title: 'This camera is retired', advice: '$t(errors.deviceRetired)' },
+    deviceRetired: { title: 'No longer supported', advice: '$t(errors.deviceRetired)' },
   },
   manual: {
     title: 'Type the serial',
@@ -78,6 +79,13 @@ export const addDevice = {
       leakFreeze: 'Leak detector',
       camera: 'Camera',
     },
+    placement: {
+      smokeCo: ceilingPlacement,
+      smokeCoIaq: ceilingPlacement,
+      coIaq: 'Best near bedrooms, in an outlet that isn’t covered or on a wall switch.',
+      leakFreeze: 'Best on the floor, by a water heater, washer or sink.',
+      camera: '$t(errors.deviceRetired)',
+    },
     powerOn: 'Plug it in or pull its battery tab, and wait for the light to blink blue.',
   },
   connection: {
@@ -89,8 +97,11 @@ export const addDevice = {
         title: 'Sending your Wi-Fi details',
         detail: 'Let your phone join “{{hotspot}}”. It goes offline for a moment.',
       },
-      waiting: { title: 'Waiting for it to check in', detail: 'Up to {{seconds}} s more' },
+      waiting: { title: 'Waiting for it to check in', detail: 'It’s on your Wi-Fi now' },
     },
+    countdown: 'Up to {{seconds}} s more',
+    failed: 'Not connected yet',
+    advice: 'What to try',
     added: '{{name}} is connected',
     cancel: 'Cancel setup',
     cancelDialog: {
@@ -173,7 +184,7 @@ export const addDevice = {
   },
   changeWifi: {
     title: 'Change Wi-Fi',
-    setupMode: `${restartSetupMode} Its name and history stay.`,
+    setupMode: `${restartSetupMode} It keeps its name and history.`,
     done: '{{name}} is on the new network',
   },
   resumePairing: {

@@ -15,12 +15,15 @@ export const device = {
     checking: 'Checking…',
     unreachable: 'Can’t check',
   },
+  lastSeen: 'checked in {{age}}',
+  readings: 'Recent readings',
   alarm: {
     sounding: 'Alarm sounding',
     silenced: 'Alarm silenced',
     started: 'Started {{time}}',
     silencedUntil: 'Still detected. It sounds again at {{time}} unless it clears.',
     connectionLost: 'The device stopped reporting. Treat this alarm as active.',
+    otherDevice: 'Another device in this home raised an alarm.',
     open: 'Open alarm',
   },
   co: {
@@ -33,7 +36,7 @@ export const device = {
       awaitingClear: 'The alarm hasn’t cleared yet.',
       falling: 'Carbon monoxide was elevated. Keep airing the room.',
       unreliable: 'This carbon monoxide reading may be wrong.',
-      old: 'Last carbon monoxide reading, {{age}}',
+      old: 'Carbon monoxide was last measured {{age}}',
       missing: 'Waiting for a carbon monoxide reading',
     },
     peak: '24-hour peak {{value}}',
@@ -79,7 +82,7 @@ export const device = {
       title: 'Device fault',
       message: 'It found a problem in itself and may not detect a hazard.',
       steps: [
-        'Clear dust from its vents.',
+        'Clean off any dust.',
         'Cut its power for 10 seconds, then run a test.',
         'If the fault stays, replace the device.',
       ],
@@ -88,7 +91,7 @@ export const device = {
       title: 'It failed its last test',
       message: 'Its sensors or siren may not work.',
       steps: [
-        'Clear dust from its vents and check its power.',
+        'Clean off any dust and check its power.',
         'Test it again. If it fails twice, replace it.',
       ],
     },
@@ -111,7 +114,7 @@ export const device = {
       steps: [
         'Check that it has power.',
         'Check that your Wi-Fi works, or restart the router.',
-        'With a new router or password, it needs the new Wi-Fi details from the home’s owner.',
+        'After a new router or password, it has to be reconnected.',
       ],
     },
     powerLost: {
@@ -120,7 +123,7 @@ export const device = {
       steps: [
         'Check that it’s firmly plugged in, and that no wall switch turned the outlet off.',
         'Check the breaker, or try another outlet.',
-        'In a power cut, never run a generator or grill indoors.',
+        'In an outage, never run a generator or grill indoors.',
       ],
     },
     lowBattery: {
@@ -175,7 +178,7 @@ export const device = {
     emptyHint: 'Alarms, warnings and tests will show here.',
     failed: 'Couldn’t load the alerts',
   },
-  about: { title: 'About this device', model: 'Model', serial: 'Serial', firmware: 'Firmware' },
+  about: { title: 'About this device', firmware: 'Firmware' },
   manage: {
     title: 'Manage device',
     rename: 'Rename',
@@ -217,14 +220,17 @@ export const device = {
       passed: { title: 'Test passed', message: 'Sensors, siren and battery work' },
       failed: {
         title: 'Test failed',
-        message: 'Clear its vents and test again. If it fails twice, replace it.',
+        message: 'Clean it and test again. If it fails twice, replace it.',
       },
       notConfirmed: {
         title: 'Test not confirmed',
-        message: 'No answer came. Check its power and Wi-Fi, then test again.',
+        message: 'No answer came. Check your Wi-Fi and its power, then test again.',
       },
       interrupted: { title: 'Test interrupted', message: 'Test again once the alarm has cleared.' },
-      offline: { title: 'Test didn’t start', message: 'It’s offline. Check its power and Wi-Fi.' },
+      offline: {
+        title: 'Test didn’t start',
+        message: 'It’s offline. Check your Wi-Fi and its power.',
+      },
       refused: { title: 'Test didn’t start', message: '{{reason}}' },
     },
     blockers: {

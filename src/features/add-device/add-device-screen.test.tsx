@@ -41,7 +41,7 @@ describe('scanning', () => {
     const { api } = renderApp({ route });
     api.failRoute(SERIAL_CHECK, 'deviceRetired');
     await scanCode();
-    await screen.findByText('This camera is retired');
+    await screen.findByText('No longer supported');
 
     await scanCode();
 

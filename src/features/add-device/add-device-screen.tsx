@@ -59,7 +59,9 @@ function CurrentStep({ controller }: { controller: AddDeviceController }) {
   }
 
   if (flow.currentStep === 'name') {
-    return <NameStep flow={flow} form={nameForm} identity={identity} onSubmit={startConnection} />;
+    return (
+      <NameStep flow={flow} form={nameForm} model={identity.model} onSubmit={startConnection} />
+    );
   }
 
   return (

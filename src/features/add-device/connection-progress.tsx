@@ -1,83 +1,76 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { useCountdown } from '@/application/use-countdown';
+import { useAnnouncement } from '@/application/use-announcement';
 import { useKeepAwake } from '@/application/use-keep-awake';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { RingHeader } from '@/components/ring-header';
-import { colors, List, ListRow, ProgressBar, tones } from '@/design-system';
+import { colors, List, ListRow, tones } from '@/design-system';
 import type { DeviceIdentity } from '@/models';
 import { getHotspotSsid } from '@/models/hotspot';
 
-import {
-  CHECK_IN_TIMEOUT_MS,
-  connectionPhases,
-  type ConnectionPhase,
-} from './use-device-connection';
+import { connectionPhases, type ConnectionPhase } from './use-device-connection';
 
 interface ConnectionProgressProps {
   identity: DeviceIdentity;
   phase: ConnectionPhase;
 }
 
-function CurrentPhaseRow({ identity, phase }: ConnectionProgressProps) {
-  const { t } = useTranslation();
-  const { remainingSeconds, elapsedFraction } = useCountdown(CHECK_IN_TIMEOUT_MS);
-  const title = t(`addDevice.connection.phases.${phase}.title`);
+const arcColors = { done: tones.good.accent, current: tones.info.accent, pending: colors.selected };
 
-  return (
-    <View>
-      <ListRow
-        leading={<ActivityIndicator aria-hidden color={tones.info.accent} />}
-        title={title}
-        subtitle={t(`addDevice.connection.phases.${phase}.detail`, {
-          hotspot: getHotspotSsid(identity),
-          seconds: remainingSeconds,
-        })}
-      />
-      {phase === 'waiting' && <ProgressBar fraction={elapsedFraction} label={title} />}
-    </View>
-  );
+type PhaseStatus = keyof typeof arcColors;
+
+function getPhaseStatus(phase: ConnectionPhase, currentPhase: ConnectionPhase): PhaseStatus {
+  if (phase === currentPhase) return 'current';
+  const isDone = connectionPhases.indexOf(phase) < connectionPhases.indexOf(currentPhase);
+  return isDone ? 'done' : 'pending';
 }
 
-function getArcColor(index: number, currentIndex: number): string {
-  if (index === currentIndex) return tones.info.accent;
-  return index < currentIndex ? tones.good.accent : colors.selected;
+function PhaseRow({ identity, phase, status }: ConnectionProgressProps & { status: PhaseStatus }) {
+  const { t } = useTranslation();
+  const title = t(`addDevice.connection.phases.${phase}.title`);
+  const hotspot = getHotspotSsid(identity);
+
+  switch (status) {
+    case 'done':
+      return <ListRow icon={Check} tone="good" title={title} subtitle={t('common.done')} />;
+    case 'pending':
+      return <ListRow disabled icon={CircleDashed} tone="neutral" title={title} />;
+    case 'current':
+      return (
+        <ListRow
+          leading={<ActivityIndicator aria-hidden color={tones.info.accent} />}
+          title={title}
+          subtitle={t(`addDevice.connection.phases.${phase}.detail`, { hotspot })}
+        />
+      );
+  }
 }
 
 export function ConnectionProgress({ identity, phase: currentPhase }: ConnectionProgressProps) {
   const { t } = useTranslation();
-  const currentIndex = connectionPhases.indexOf(currentPhase);
+  const rows = connectionPhases.map((phase) => ({
+    phase,
+    status: getPhaseStatus(phase, currentPhase),
+  }));
+  useAnnouncement(t(`addDevice.connection.phases.${currentPhase}.title`));
   useKeepAwake();
 
   return (
     <>
       <RingHeader
-        segmentColors={connectionPhases.map((_, index) => getArcColor(index, currentIndex))}
+        segmentColors={rows.map(({ status }) => arcColors[status])}
         title={t('addDevice.connection.title')}
         message={t('addDevice.connection.message')}
       >
         <DeviceIllustration model={identity.model} size={84} tone="info" />
       </RingHeader>
       <List>
-        {connectionPhases.map((phase, index) => {
-          if (index === currentIndex) {
-            return <CurrentPhaseRow key={phase} identity={identity} phase={phase} />;
-          }
-          const isDone = index < currentIndex;
-          return (
-            <ListRow
-              key={phase}
-              icon={isDone ? Check : CircleDashed}
-              tone={isDone ? 'good' : 'neutral'}
-              title={t(`addDevice.connection.phases.${phase}.title`)}
-              subtitle={isDone ? t('common.done') : undefined}
-              disabled={!isDone}
-            />
-          );
-        })}
+        {rows.map((row) => (
+          <PhaseRow key={row.phase} identity={identity} {...row} />
+        ))}
       </List>
     </>
   );

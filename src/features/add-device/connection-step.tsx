@@ -12,14 +12,28 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/application/error-message';
 import { useServices } from '@/application/services';
 import { useAnnouncement } from '@/application/use-announcement';
+import { CountdownBar } from '@/components/countdown-bar';
 import { NumberedSteps } from '@/components/numbered-steps';
-import { RingHeader } from '@/components/ring-header';
-import { Button, Card, Icon, IconButton, tones, type IconComponent } from '@/design-system';
+import {
+  Button,
+  colors,
+  Icon,
+  IconButton,
+  Section,
+  SegmentRing,
+  StatusPanel,
+  tones,
+  type IconComponent,
+} from '@/design-system';
 import type { DeviceIdentity } from '@/models';
 
 import { ConnectionProgress } from './connection-progress';
 import { StepScreen, type Flow } from './step-screen';
-import type { ConnectionAttempt, ConnectionFailure } from './use-device-connection';
+import {
+  CHECK_IN_TIMEOUT_MS,
+  type ConnectionAttempt,
+  type ConnectionFailure,
+} from './use-device-connection';
 
 interface ConnectionStepProps {
   flow: Flow;
@@ -76,29 +90,43 @@ function FailedConnection(props: ConnectionStepProps & { failure: ConnectionFail
         />
       ))}
     >
-      <RingHeader
-        segmentColors={[tones.warning.tint]}
+      <StatusPanel
+        tone="warning"
+        eyebrow={t('addDevice.connection.failed')}
         title={title}
-        message={t(`addDevice.failures.${failure}.message`, { ssid: attempt.ssid, reason })}
-      >
-        <Icon icon={icon} size={52} color={tones.warning.accent} />
-      </RingHeader>
-      <Card>
+        detail={t(`addDevice.failures.${failure}.message`, { ssid: attempt.ssid, reason })}
+        graphic={
+          <SegmentRing segmentColors={[tones.warning.accent]}>
+            <Icon icon={icon} size={34} color={colors.onColor} />
+          </SegmentRing>
+        }
+      />
+      <Section title={t('addDevice.connection.advice')}>
         <NumberedSteps steps={t(`addDevice.failures.${failure}.steps`, { returnObjects: true })} />
-      </Card>
+      </Section>
     </StepScreen>
   );
 }
 
 export function ConnectionStep(props: ConnectionStepProps) {
   const { flow, identity, attempt, cancelLabel, onCancel } = props;
+  const { t } = useTranslation();
   if (attempt.failure) return <FailedConnection {...props} failure={attempt.failure} />;
 
+  const footer = (
+    <>
+      {attempt.phase === 'waiting' && (
+        <CountdownBar
+          durationMs={CHECK_IN_TIMEOUT_MS}
+          formatLabel={(seconds) => t('addDevice.connection.countdown', { seconds })}
+        />
+      )}
+      <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+    </>
+  );
+
   return (
-    <StepScreen
-      flow={flow}
-      footer={<Button variant="secondary" label={cancelLabel} onPress={onCancel} />}
-    >
+    <StepScreen flow={flow} footer={footer}>
       <ConnectionProgress identity={identity} phase={attempt.phase} />
     </StepScreen>
   );

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { useCurrentHome } from '@/application/current-home';
 import { DeviceNameFields, type DeviceNameForm } from '@/components/device-name-fields';
-import { Button, Note, Text } from '@/design-system';
-import type { DeviceIdentity } from '@/models';
+import { ScreenIntro } from '@/components/screen-intro';
+import { Button, Note } from '@/design-system';
+import type { DeviceModel } from '@/models';
 
-import { IdentityCard } from './identity-card';
 import { StepScreen, type Flow } from './step-screen';
 
 interface NameStepProps {
   flow: Flow;
   form: DeviceNameForm;
-  identity: DeviceIdentity;
+  model: DeviceModel;
   onSubmit: () => void;
 }
 
-export function NameStep({ flow, form, identity, onSubmit }: NameStepProps) {
+export function NameStep({ flow, form, model, onSubmit }: NameStepProps) {
   const { t } = useTranslation();
   const home = useCurrentHome();
 
@@ -29,10 +29,10 @@ export function NameStep({ flow, form, identity, onSubmit }: NameStepProps) {
 
   return (
     <StepScreen flow={flow} footer={footer}>
-      <IdentityCard identity={identity} />
-      <Text role="heading" variant="title">
-        {t('addDevice.name.title')}
-      </Text>
+      <ScreenIntro
+        title={t('addDevice.name.title')}
+        message={t(`addDevice.name.placement.${model}`)}
+      />
       <DeviceNameFields form={form} homeId={home.id} onSubmit={onSubmit} />
     </StepScreen>
   );

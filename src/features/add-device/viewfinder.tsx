@@ -9,9 +9,20 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useServices } from '@/application/services';
 import type { QrScannerProps } from '@/application/services/camera';
-import { colors, Icon, IconButton, radii, sizes, spacing, Text, tones } from '@/design-system';
+import {
+  colors,
+  Icon,
+  IconButton,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  tones,
+  useStackedLayout,
+} from '@/design-system';
 
-const TARGET_SIZE = 200;
+const TARGET_SIZE = 216;
+const COMPACT_TARGET_SIZE = 132;
 const CORNERS_PATH =
   'M2 42V8a6 6 0 0 1 6-6h34M158 2h34a6 6 0 0 1 6 6v34M198 158v34a6 6 0 0 1-6 6h-34M42 198H8a6 6 0 0 1-6-6v-34';
 
@@ -26,12 +37,19 @@ export function Viewfinder({ hasCameraAccess, isChecking, ...scannerProps }: Vie
   const [isTorchOn, setIsTorchOn] = useState(false);
   // The camera is released while another screen, such as an alarm, covers this one.
   const isScanning = useIsFocused() && hasCameraAccess;
+  const size = useStackedLayout() ? COMPACT_TARGET_SIZE : TARGET_SIZE;
 
   return (
     <View style={styles.viewfinder}>
       {isScanning && <QrScanner {...scannerProps} isTorchOn={isTorchOn} />}
-      <View style={styles.target}>
-        <Svg aria-hidden width={TARGET_SIZE} height={TARGET_SIZE} style={StyleSheet.absoluteFill}>
+      <View style={[styles.target, { width: size, height: size }]}>
+        <Svg
+          aria-hidden
+          width={size}
+          height={size}
+          viewBox="0 0 200 200"
+          style={StyleSheet.absoluteFill}
+        >
           <Path
             d={CORNERS_PATH}
             fill="none"
@@ -48,7 +66,7 @@ export function Viewfinder({ hasCameraAccess, isChecking, ...scannerProps }: Vie
             </Text>
           </View>
         ) : (
-          <Icon icon={QrCode} size={140} color={colors.onColorFaint} />
+          <Icon icon={QrCode} size={size * 0.7} color={colors.onColorFaint} />
         )}
       </View>
       {isScanning && (
@@ -67,7 +85,6 @@ export function Viewfinder({ hasCameraAccess, isChecking, ...scannerProps }: Vie
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
-    minHeight: TARGET_SIZE + sizes.listRow,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
@@ -75,8 +92,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   target: {
-    width: TARGET_SIZE,
-    height: TARGET_SIZE,
+    // Leaves room for the torch button.
+    marginVertical: sizes.touchTarget + spacing.xl,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -49,7 +49,7 @@ describe('getCoLevel', () => {
   it('greys a stale reading and gives its age', () => {
     expect(getCoLevel(input, addMinutes(now, 31))).toMatchObject({
       tone: 'neutral',
-      meaning: 'Last carbon monoxide reading, 31 min ago',
+      meaning: 'Carbon monoxide was last measured 31 min ago',
     });
   });
 

@@ -4,8 +4,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useAirSummaryQuery } from '@/application/queries/air-queries';
 import { useLatestReading } from '@/application/queries/device-queries';
+import { useAirConfidence } from '@/application/use-air-confidence';
 import { useNow } from '@/application/use-now';
 import { LevelScale } from '@/components/air/level-scale';
+import { getConfirmedTone } from '@/components/band-tones';
 import { formatMeasureValue, getMeasureUnit } from '@/content/format-measure';
 import { colors, pressedStyle, spacing, Text, tones } from '@/design-system';
 import type { Device } from '@/models';
@@ -22,6 +24,7 @@ export function CoLevel({ device, isCurrent }: { device: Device; isCurrent: bool
   const peak = useAirSummaryQuery(device.id).data?.coPeak;
   const alarm = useDeviceAlarms(device.id).find(({ type }) => type === 'co');
   const { coPpm, meaning, tone } = getCoLevel({ device, reading, alarm, isCurrent }, useNow());
+  const scaleTone = getConfirmedTone(tone, useAirConfidence(device.homeId).canSayGood);
   const hasValue = coPpm !== undefined;
 
   return (
@@ -43,7 +46,7 @@ export function CoLevel({ device, isCurrent }: { device: Device; isCurrent: bool
           <Text>{getMeasureUnit('coPpm', 'celsius')}</Text>
         </View>
         <Text color={colors.text}>{meaning}</Text>
-        <LevelScale scale="coPpm" value={coPpm} isMuted={tone === 'neutral'} />
+        <LevelScale scale="coPpm" value={coPpm} isMuted={scaleTone === 'neutral'} />
         {peak && hasValue && <Text variant="caption">{describeCoPeak(peak, coPpm)}</Text>}
       </Pressable>
       <CoSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

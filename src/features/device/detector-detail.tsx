@@ -15,6 +15,7 @@ import { DeviceFacts } from './device-facts';
 import { DeviceFrame } from './device-frame';
 import { DeviceHealth } from './device-health';
 import { CoHero, VerdictHero } from './device-hero';
+import { OtherDeviceAlarm } from './other-device-alarm';
 import { OwnerActions, useOwnerMenu } from './owner-actions';
 import { ProblemCard } from './problem-card';
 import { RecentAlerts } from './recent-alerts';
@@ -52,6 +53,7 @@ export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
       {alarmViews.map((alarm) => (
         <AlarmPanel key={alarm.hazard} alarm={alarm} model={device.model} />
       ))}
+      <OtherDeviceAlarm device={device} />
       {!hasAlarm && <Hero device={device} freshness={freshness} />}
       {device.problems.map((problem) => (
         <ProblemCard
@@ -71,7 +73,7 @@ export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
       <DeviceHealth device={device} />
       {soundingAlarm && testControl}
       {!monitorsAir && (
-        <Section title={t('measures.chart.periods.day')}>
+        <Section title={t('device.readings')}>
           <DayChart device={device} />
         </Section>
       )}

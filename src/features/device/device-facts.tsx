@@ -1,6 +1,5 @@
 import Cpu from 'lucide-react-native/icons/cpu';
 import Package from 'lucide-react-native/icons/package';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
@@ -32,10 +31,9 @@ export function DeviceFacts({ device }: { device: Device }) {
       <List>
         <ListRow
           icon={Package}
-          title={t('device.about.model')}
-          value={t(`common.models.${model}`)}
+          title={t(`common.models.${model}`)}
+          subtitle={t('addDevice.serialLabel', { serial })}
         />
-        <ListRow icon={QrCode} title={t('device.about.serial')} value={serial} />
         <ListRow
           icon={Cpu}
           title={t('device.about.firmware')}

@@ -1,9 +1,9 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/screen';
-import { IconButton, Text, type ScreenBodyProps } from '@/design-system';
+import { IconButton, spacing, Text, type ScreenBodyProps } from '@/design-system';
 import type { Device } from '@/models';
 
 import type { OwnerMenuProps } from './owner-actions';
@@ -24,7 +24,7 @@ export function DeviceFrame({ device, menu, ...body }: DeviceFrameProps) {
   const { t } = useTranslation();
 
   const title = (
-    <View>
+    <View style={styles.title}>
       <Text
         role="heading"
         variant={device.room.length > MAX_HEADING_LENGTH ? 'label' : 'heading'}
@@ -53,3 +53,7 @@ export function DeviceFrame({ device, menu, ...body }: DeviceFrameProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { paddingVertical: spacing.sm },
+});

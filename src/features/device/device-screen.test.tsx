@@ -67,6 +67,16 @@ it('offers Silence for a sounding alarm', async () => {
   expect(screen.getByRole('button', { name: 'Silence' })).toBeEnabled();
 });
 
+it('shows the alarm of another device in the home', async () => {
+  const alarm = buildAlarm(buildDevice('leakFreeze'), 'leak');
+  const { getPathname } = renderDevice(smokeAlarm, { events: [alarm] });
+  await waitFor(() => expect(getPathname()).toBe(`/alarm/${alarm.id}`));
+
+  act(() => router.back());
+
+  expect(await screen.findByText('Water leak · Basement')).toBeVisible();
+});
+
 it('opens the history of the device in its own home', async () => {
   const cabin = { ...defaultHome, id: 'home-cabin' };
   const device = buildDevice('smokeCo', { homeId: cabin.id });

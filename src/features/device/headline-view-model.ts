@@ -35,13 +35,17 @@ export function getHeadline(
   return t('device.headlines.clear', { hazards });
 }
 
+function describeCheckIn({ lastSeenAt, problems }: Device, isCurrent: boolean, now: Date) {
+  if (!lastSeenAt) return undefined;
+  const age = formatAge(lastSeenAt, now).toLowerCase();
+  // After the name of a problem, a bare age would read as the age of the problem.
+  if (problems.length > 0) return t('device.lastSeen', { age });
+  return isCurrent ? age : formatTimeOrDate(lastSeenAt, now);
+}
+
 /** "Online · 2 min ago" */
 export function getStatusLine(device: Device, freshness: Freshness, now: Date) {
   const isCurrent = freshness === 'current';
   const { label, tone } = getDeviceStatus(device, isCurrent);
-  const { lastSeenAt } = device;
-  const checkIn =
-    lastSeenAt &&
-    (isCurrent ? formatAge(lastSeenAt, now).toLowerCase() : formatTimeOrDate(lastSeenAt, now));
-  return { label: joinDetails(label, checkIn), tone };
+  return { label: joinDetails(label, describeCheckIn(device, isCurrent, now)), tone };
 }

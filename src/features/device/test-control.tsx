@@ -3,28 +3,25 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { useCountdown } from '@/application/use-countdown';
 import { COMMAND_TIMEOUT_MS } from '@/application/use-device-commands';
 import { useKeepAwake } from '@/application/use-keep-awake';
 import { ConfirmDialog } from '@/components/confirm-dialog';
+import { CountdownBar } from '@/components/countdown-bar';
 import { TestBlockerNote } from '@/components/test-blocker-note';
-import { Banner, Button, ProgressBar, Text } from '@/design-system';
+import { Banner, Button } from '@/design-system';
 import type { Device } from '@/models';
 
 import { useTestController } from './use-test-controller';
 
 function TestProgress() {
   const { t } = useTranslation();
-  const { remainingSeconds, elapsedFraction } = useCountdown(COMMAND_TIMEOUT_MS);
   useKeepAwake();
 
   return (
-    <>
-      <Text variant="caption" isTabular>
-        {t('device.test.waiting', { seconds: remainingSeconds })}
-      </Text>
-      <ProgressBar fraction={elapsedFraction} label={t('device.test.busy')} />
-    </>
+    <CountdownBar
+      durationMs={COMMAND_TIMEOUT_MS}
+      formatLabel={(seconds) => t('device.test.waiting', { seconds })}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { getTestOutcome } from '@/application/self-test/test-outcome';
 import { useTestBlockers } from '@/application/self-test/use-test-blockers';
@@ -7,6 +7,8 @@ import { useServices } from '@/application/services';
 import { useAnnouncement } from '@/application/use-announcement';
 import { useDeviceCommands } from '@/application/use-device-commands';
 import type { Device } from '@/models';
+
+const PASSED_DISPLAY_DURATION_MS = 10_000;
 
 export function useTestController(device: Device) {
   const { phone } = useServices();
@@ -17,12 +19,20 @@ export function useTestController(device: Device) {
     mutate,
     data: outcome,
     isPending,
+    reset,
   } = useMutation({
     mutationFn: async () => getTestOutcome(await testDevice(device.id)),
     onSuccess: ({ kind }) => phone.playHaptic(kind === 'passed' ? 'success' : 'error'),
   });
   useAnnouncement(outcome?.title);
   if (isConfirming && blocker) setIsConfirming(false);
+
+  // A pass must not stay on screen beside a later problem. A failure stays until the next test.
+  useEffect(() => {
+    if (outcome?.kind !== 'passed') return;
+    const timer = setTimeout(reset, PASSED_DISPLAY_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [outcome, reset]);
 
   return {
     blocker,

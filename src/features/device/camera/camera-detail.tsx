@@ -36,6 +36,7 @@ function CameraHeader() {
         graphic={<DeviceIllustration model="camera" size={96} tone="neutral" />}
       />
       <Section title={t('camera.clips')} />
+      <Divider />
     </>
   );
 }
@@ -62,6 +63,7 @@ export function CameraDetail({ device, isOwner }: RoutedDevice) {
   );
   const footer = (
     <>
+      <Divider />
       {isFetchNextPageError && (
         <InlineFailure title={t('camera.pageFailed')} query={{ error, refetch: fetchNextPage }} />
       )}
@@ -93,6 +95,6 @@ export function CameraDetail({ device, isOwner }: RoutedDevice) {
 
 const styles = StyleSheet.create({
   content: { ...contentColumnStyle, paddingHorizontal: spacing.lg },
-  header: { gap: spacing.md, paddingVertical: spacing.xs },
-  footer: { gap: spacing.md, paddingTop: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.xs },
+  footer: { gap: spacing.md },
 });
