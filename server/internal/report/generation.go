@@ -12,6 +12,7 @@ import (
 
 	"larum.app/server/api"
 	"larum.app/server/internal/airquality"
+	"larum.app/server/internal/device"
 	"larum.app/server/internal/notification"
 	"larum.app/server/internal/postgres"
 	"larum.app/server/internal/report/reportdb"
@@ -23,14 +24,12 @@ const (
 	maxPushDelay = 3 * day
 )
 
-var airMonitorModels = []string{string(api.DeviceModelSmokeCoIaq), string(api.DeviceModelCoIaq)}
-
 // GenerateDueReports stores every missing report of every home, with or without a subscriber, so a new
 // subscriber sees earlier weeks at once. It tries every home, and returns the first failure.
 func (s *Service) GenerateDueReports(ctx context.Context) error {
 	listHomes := func(lastHome reportdb.ListHomesAfterRow) ([]reportdb.ListHomesAfterRow, error) {
 		return reportdb.New(s.pool).ListHomesAfter(ctx,
-			reportdb.ListHomesAfterParams{AfterID: lastHome.ID, Models: airMonitorModels, PageSize: homePageSize})
+			reportdb.ListHomesAfterParams{AfterID: lastHome.ID, Models: listMonitorModels(), PageSize: homePageSize})
 	}
 	var firstHomeErr error
 	err := postgres.VisitPages(listHomes, func(homes []reportdb.ListHomesAfterRow) error {
@@ -54,7 +53,7 @@ func (s *Service) generateHomeReports(ctx context.Context, home reportdb.ListHom
 		return nil
 	}
 	monitors, err := reportdb.New(s.pool).ListMonitors(ctx,
-		reportdb.ListMonitorsParams{HomeID: home.ID, Models: airMonitorModels, ToTime: dueWeek.getEnd()})
+		reportdb.ListMonitorsParams{HomeID: home.ID, Models: listMonitorModels(), ToTime: dueWeek.getEnd()})
 	if err != nil {
 		return fmt.Errorf("list air monitors: %w", err)
 	}
@@ -133,4 +132,12 @@ func (s *Service) storeReport(ctx context.Context, report reportdb.StoreReportPa
 		}
 		return notification.QueueReportPush(ctx, tx, report.HomeID, report.WeekStart, subscriberIDs, report.GeneratedAt)
 	})
+}
+
+func listMonitorModels() []string {
+	var models []string
+	for _, model := range device.ListAirMonitorModels() {
+		models = append(models, string(model))
+	}
+	return models
 }
