@@ -1,6 +1,7 @@
 import { expect, generateEmail, signInSample, test } from '../fixtures';
 import { pressButton } from '../support/forms';
 import { LONG_NAMES } from '../support/long-names';
+import { scrollToTop } from '../support/scroll';
 
 const screens = [
   { name: 'settings', login: 'owner', route: '/settings', text: '1 to fix' },
@@ -27,7 +28,11 @@ for (const { name, login, route, text } of screens) {
 }
 
 test('licenses', async ({ page, account, openApp, captureScreen }) => {
-  await openApp({ account, route: '/licenses' });
+  await openApp({ account, route: '/about' });
+  await scrollToTop(page.getByText('Open-source licenses'));
+  await captureScreen('about-end');
+
+  await pressButton(page, 'Open-source licenses');
   await expect(page.getByText('Wanted Sans')).toBeVisible();
   await captureScreen('licenses');
 

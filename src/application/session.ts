@@ -4,8 +4,8 @@ import type { Session, User } from '@/models';
 import { usePreferencesStore } from '@/store/preferences-store';
 import { useSessionStore } from '@/store/session-store';
 
-import { queryPersister } from './queries/query-cache';
 import { queryKeys } from './queries/query-keys';
+import { deleteStoredQueries } from './queries/stored-queries';
 import type { Services } from './services';
 
 /** Loads the stored token and preferences. It needs no network. */
@@ -54,7 +54,7 @@ export async function endSession(
   queryClient.removeQueries();
   await Promise.all([
     tokenStorage.deleteToken(),
-    queryPersister.removeClient(),
+    deleteStoredQueries(),
     location.setGeofences([]),
   ]).catch((error: unknown) => crashReporter.reportError(error));
 }

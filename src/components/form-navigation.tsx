@@ -1,8 +1,7 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 
 import { closeScreen } from '@/application/navigation';
+import { useScreenExit } from '@/application/use-screen-exit';
 
 import { DiscardGuard } from './discard-guard';
 
@@ -18,13 +17,7 @@ export function FormNavigation<Values extends FieldValues, Output>({
   onSaved = closeScreen,
 }: FormNavigationProps<Values, Output>) {
   const { isDirty, isSubmitSuccessful } = useFormState({ control });
-  // Waits for focus, so that a slow save never closes an Alarm Screen that opened meanwhile.
-  const shouldLeave = useIsFocused() && isSubmitSuccessful;
-  const leaveScreen = useEffectEvent(onSaved);
-
-  useEffect(() => {
-    if (shouldLeave) leaveScreen();
-  }, [shouldLeave]);
+  useScreenExit(isSubmitSuccessful, onSaved);
 
   return <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitSuccessful} />;
 }

@@ -1,33 +1,30 @@
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentHome } from '@/application/current-home';
 import { closeScreen } from '@/application/navigation';
 import { useContactsQuery } from '@/application/queries/home-queries';
+import { useScreenExit } from '@/application/use-screen-exit';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ListSkeleton } from '@/design-system';
 
 import { ContactForm } from './contact-form';
 
-/** Closes the screen of a contact that was deleted, here or on another phone. */
-function DeletedContact() {
-  useFocusEffect(closeScreen);
-  return null;
-}
-
 export function EditContactScreen() {
   const { t } = useTranslation();
   const { contactId } = useLocalSearchParams<{ contactId: string }>();
   const contactsQuery = useContactsQuery(useCurrentHome().id);
   const contact = contactsQuery.data?.items.find(({ id }) => id === contactId);
+  const isDeleted = contactsQuery.data !== undefined && !contact;
+  useScreenExit(isDeleted, closeScreen);
 
   if (contact) return <ContactForm contact={contact} />;
 
   return (
     <Screen title={t('contacts.form.editTitle')}>
       <QueryContent query={contactsQuery} skeleton={<ListSkeleton rowCount={4} />}>
-        {() => <DeletedContact />}
+        {() => null}
       </QueryContent>
     </Screen>
   );
