@@ -8,6 +8,7 @@ import (
 	"io"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
@@ -19,9 +20,16 @@ import (
 	"larum.app/server/internal/postgres"
 )
 
+// defaultGCPercent trades memory for CPU. The live heap is small, and every collection scans the
+// stack of every open connection.
+const defaultGCPercent = 400
+
 var errUsage = errors.New("usage: larum-server serve | migrate | run-job <name> | derive-device-key <serial>")
 
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	ctx, stopNotifying := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// After the first signal, a second one terminates the process without draining.
 	context.AfterFunc(ctx, stopNotifying)

@@ -204,3 +204,15 @@ func TestLocalSilenceDoesNotShowAtCoLimit(t *testing.T) {
 
 	f.requireState(api.DeviceStateAlarming)
 }
+
+func TestConfirmationSilencesOnlyHazardOfItsCommand(t *testing.T) {
+	f := newFixture(t)
+	smoke, co := f.sendAlarm(api.HazardSmoke), f.sendCoAlarm(100)
+	require.NoError(t, f.requestSilence(smoke))
+	require.NoError(t, f.requestSilence(co))
+
+	f.answerCommand(true)
+
+	assert.Equal(t, api.AlarmPhaseSilencing, smoke.GetPhase())
+	assert.Equal(t, api.AlarmPhaseSilenced, co.GetPhase())
+}
