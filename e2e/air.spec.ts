@@ -56,8 +56,10 @@ test('a free user exports readings as CSV', async ({ page, home, openApp }) => {
   const download = await downloadPromise;
   const [header, firstRow] = (await readFile(await download.path(), 'utf8')).split('\n');
   expect(download.suggestedFilename()).toMatch(/^larum-readings-.+\.csv$/);
-  expect(header).toMatch(/UTC.*°C.*ppb/);
-  expect(firstRow).toMatch(/^[\d-]+T[\d:.]+Z,21\.5,48,/);
+  expect(header).toBe(
+    'Time (UTC),Carbon monoxide (ppm),TVOC (ppb),CO2 estimate (ppm),Temperature (Celsius),Humidity (%)',
+  );
+  expect(firstRow).toMatch(/^[\d-]+T[\d:.]+Z,0,\d+,\d+,21\.5,48$/);
 });
 
 test('a purchase is activated by itself after its receipt failed to reach the server', async ({

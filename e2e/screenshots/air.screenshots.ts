@@ -1,3 +1,5 @@
+import { subHours } from 'date-fns/subHours';
+
 import { devServer, expect, signInSample, test } from '../fixtures';
 import { LONG_NAMES } from '../support/long-names';
 import { scrollToTop } from '../support/scroll';
@@ -49,6 +51,16 @@ test('gathering, then old data', async ({ page, home, openApp, captureScreen }) 
   await page.reload();
   await expect(page.getByText('No recent data')).toBeVisible();
   await captureScreen('old-data');
+});
+
+test('a day with a gap and a lone point', async ({ page, home, openApp, captureScreen }) => {
+  const device = await home.pairDevice('coIaq');
+  await devServer.replaceReadings(device, { hourCount: 20, endsAt: subHours(new Date(), 5) });
+  await device.updateSettings({ fixedMeasurements: { tvocPpb: 90 } });
+  await openApp({ account: home.account, route: `/devices/${device.id}` });
+  await expect(page.getByRole('slider', { name: /1 gap without readings/ })).toBeVisible();
+  await scrollToTop(page.getByRole('tab', { name: 'TVOC' }));
+  await captureScreen('day-with-gap');
 });
 
 test('eight rooms', async ({ page, home, openApp, captureScreen }) => {

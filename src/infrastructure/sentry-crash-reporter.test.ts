@@ -22,6 +22,14 @@ jest.mock('@sentry/react-native', () => {
   return jest.requireActual('@sentry/react-native');
 });
 
+let reportRejection: (rejectionId: number, error: unknown) => void;
+const hermes = {
+  hasPromise: () => true,
+  enablePromiseRejectionTracker({ onUnhandled }: { onUnhandled: typeof reportRejection }) {
+    reportRejection = onUnhandled;
+  },
+};
+
 const SECRET = 'K7Q2M9X4T1';
 const { RNSentry: nativeSdk } = NativeModules;
 
@@ -44,8 +52,8 @@ describe('with a DSN', () => {
   let reporter: CrashReporter;
 
   beforeEach(async () => {
-    // In a development build the SDK would ask Metro to symbolicate each stack.
-    Object.assign(globalThis, { __DEV__: false, document: undefined });
+    // A release build on Hermes. Otherwise the SDK would contact Metro and replace `Promise`.
+    Object.assign(globalThis, { __DEV__: false, HermesInternal: hermes, document: undefined });
     reporter = createSentryCrashReporter('https://key@sentry.invalid/1');
     await jest.advanceTimersByTimeAsync(0);
   });
@@ -78,6 +86,12 @@ describe('with a DSN', () => {
     ['a session token in a thrown string', `Bearer ${SECRET}`],
   ])('omits %s', async (_, error) => {
     reporter.reportError(error);
+
+    await expectReportWithoutSecret();
+  });
+
+  it('omits a pairing token in an unhandled rejection', async () => {
+    reportRejection(1, new Error(`pairingToken ${SECRET} was refused`));
 
     await expectReportWithoutSecret();
   });
