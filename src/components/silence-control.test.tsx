@@ -111,3 +111,17 @@ it('is disabled with the reason while offline', async () => {
   expect(await screen.findByText(/Silence needs a connection/)).toBeVisible();
   expect(getSilenceButton()).toBeDisabled();
 });
+
+it('drops a refusal for the CO level once the level allows silence again', async () => {
+  const co = buildAlarm(device, 'co');
+  const api = await renderControl(co);
+  await holdButton();
+  api.realtime.answerCommand({ ok: false, reason: 'coTooHigh' });
+
+  act(() => api.emitEvent({ ...co, canSilence: false, silenceRefusal: 'coTooHigh' }));
+  await advanceTime(100);
+  act(() => api.emitEvent(co));
+  await advanceTime(100);
+
+  expect(screen.queryByText(/At 400 ppm or more/)).toBeNull();
+});

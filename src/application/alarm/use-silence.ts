@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { DeviceEvent } from '@/models';
 
@@ -12,7 +13,7 @@ export function useSilence(event: DeviceEvent) {
   const { phone } = useServices();
   const { silenceAlarm } = useDeviceCommands();
 
-  const { mutate, data, variables, isPending } = useMutation({
+  const { mutate, reset, data, variables, isPending } = useMutation({
     mutationFn: ({ id }: DeviceEvent) => silenceAlarm(id),
     onSuccess: async ({ ok }, { id, deviceId }) => {
       phone.playHaptic(ok ? 'success' : 'error');
@@ -22,6 +23,11 @@ export function useSilence(event: DeviceEvent) {
       await Promise.all(changedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
     },
   });
+
+  // The Event's own refusal replaces a failure, which must not return when the refusal ends.
+  useEffect(() => {
+    if (!event.canSilence) reset();
+  }, [event.canSilence, reset]);
 
   // A failure no longer applies once anyone has silenced the alarm since.
   const isCurrent = variables?.id === event.id && variables.silencedAt === event.silencedAt;

@@ -17,7 +17,7 @@ export const alarm = {
   },
   phaseTitles: {
     silenced: '{{title}} · silenced',
-    resolved: '{{title}} · not cleared yet',
+    resolved: '{{title}} · not cleared',
     deviceRemoved: '{{title}} · device removed',
   },
   since: 'since {{time}}',

@@ -147,5 +147,3 @@ export function getAlarmView(alarm: Alarm, context: AlarmContext) {
     guidance: getGuidance(alarm, stage, context),
   };
 }
-
-export type AlarmView = ReturnType<typeof getAlarmView>;

@@ -10,10 +10,13 @@ import { convertPush, type Alarm } from './alarm';
 import { getPushRoute } from './push-route';
 import { useAlarmNavigation } from './use-alarm-navigation';
 
-/** By Event id. Kept outside the query cache, which a refused session empties. */
-export const PushedAlarmsContext = createContext<Record<string, Alarm>>({});
+type PushedAlarm = Alarm & { receivedAt: number };
+type PushedAlarms = Record<string, PushedAlarm>;
 
-function addAlarm(alarms: Record<string, Alarm>, alarm: Alarm): Record<string, Alarm> {
+/** By Event id. Kept outside the query cache, which a refused session empties. */
+export const PushedAlarmsContext = createContext<PushedAlarms>({});
+
+function addAlarm(alarms: PushedAlarms, alarm: PushedAlarm): PushedAlarms {
   const isOutdated = alarm.notificationSequence < (alarms[alarm.id]?.notificationSequence ?? 0);
   return isOutdated ? alarms : { ...alarms, [alarm.id]: alarm };
 }
@@ -28,7 +31,7 @@ function openRoute(href: Href): void {
 export function AlertRouter({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
   const { openAlarm, presentAlarm } = useAlarmNavigation();
-  const [pushedAlarms, setPushedAlarms] = useState<Record<string, Alarm>>({});
+  const [pushedAlarms, setPushedAlarms] = useState<PushedAlarms>({});
 
   function openTappedPush(data: PushData, alarm: Alarm | undefined) {
     if (isSignedIn && data.homeId) selectHome(data.homeId);
@@ -38,7 +41,8 @@ export function AlertRouter({ children }: { children: ReactNode }) {
 
   usePushListener(({ data, wasTapped }) => {
     const alarm = convertPush(data);
-    if (alarm) setPushedAlarms((alarms) => addAlarm(alarms, alarm));
+    const receivedAt = Date.now();
+    if (alarm) setPushedAlarms((alarms) => addAlarm(alarms, { ...alarm, receivedAt }));
 
     if (wasTapped) openTappedPush(data, alarm);
     else if (alarm) presentAlarm(alarm);

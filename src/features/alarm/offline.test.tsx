@@ -4,6 +4,7 @@ import { ApiError } from '@/application/services/api-transport';
 import type { DeviceEvent } from '@/models';
 import { buildAlarm, buildDevice } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
+import { buildAlarmPush } from '@dev/testing/build-push';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const OFFLINE_TEXT = 'Offline — data may be old';
@@ -84,6 +85,16 @@ describe('a server slower than the request timeout', () => {
 
     expect(screen.getByText(OFFLINE_TEXT)).toBeVisible();
   });
+});
+
+it('lists a second alarm that only its push reports', async () => {
+  const { deliverPush } = renderApp({ prepareApi: (api) => api.failAllRoutes('unreachable') });
+  deliverPush({ data: buildAlarmPush(smoke), wasTapped: true });
+  await screen.findByText(/This is the last we heard/);
+
+  act(() => deliverPush({ data: buildAlarmPush(buildAlarm(device, 'co')), wasTapped: false }));
+
+  expect(await screen.findByText('Also: Carbon monoxide')).toBeVisible();
 });
 
 describe('an alarm raised while the socket is down', () => {

@@ -14,7 +14,7 @@ import { useIsOffline } from '@/store/connectivity-store';
 import { usePreferencesStore } from '@/store/preferences-store';
 import { useIsSignedIn } from '@/store/session-store';
 
-import { convertEvents, getNewerAlarm } from './alarm';
+import { convertEvents, getNewerAlarm, type Alarm } from './alarm';
 import type { AlarmContext } from './alarm-view-model';
 import { PushedAlarmsContext } from './alert-router';
 
@@ -27,9 +27,22 @@ function useRetainedValue<Value>(value: Value | undefined): Value | undefined {
   return value ?? retainedValue;
 }
 
+/** The server's last list of open alarms and, during an outage, the alarms pushed since. */
+function useOpenAlarms(hasOutage: boolean): Alarm[] {
+  const pushedAlarms = Object.values(use(PushedAlarmsContext));
+  const { data, dataUpdatedAt } = useOpenAlarmsQuery();
+  const listedAlarms = convertEvents(useRetainedValue(data));
+  const listedAt = useRetainedValue(data && dataUpdatedAt) ?? 0;
+
+  const unlistedAlarms = pushedAlarms.filter(
+    ({ id, receivedAt }) => receivedAt > listedAt && listedAlarms.every((alarm) => alarm.id !== id),
+  );
+  return hasOutage ? [...listedAlarms, ...unlistedAlarms] : listedAlarms;
+}
+
 /** All that the phone knows about `eventId`, from its push, the cache and the server. */
 export function useAlarmData(eventId: string) {
-  const pushedAlarms = use(PushedAlarmsContext);
+  const pushedAlarm = use(PushedAlarmsContext)[eventId];
   const isSignedIn = useIsSignedIn();
   const isOffline = useIsOffline();
   const selectedHomeId = usePreferencesStore((state) => state.selectedHomeId);
@@ -37,11 +50,9 @@ export function useAlarmData(eventId: string) {
   const event = useRetainedValue(eventQuery.data);
   const error = useRetainedValue(eventQuery.error ?? undefined);
   const homes = useRetainedValue(useHomesQuery().data) ?? [];
-  const openEvents = useRetainedValue(useOpenAlarmsQuery().data);
   const timeline = useRetainedValue(useTimelineQuery(eventId).data) ?? [];
   const userId = useRetainedValue(useUserQuery().data?.id);
 
-  const pushedAlarm = pushedAlarms[eventId];
   const alarm = getNewerAlarm(pushedAlarm, event);
   const atHome = useRetainedValue(usePresenceQuery(alarm?.homeId).data?.atHome);
   useRefreshPresence(alarm?.homeId);
@@ -61,13 +72,15 @@ export function useAlarmData(eventId: string) {
     timeline,
   };
 
+  const openAlarms = useOpenAlarms(context.outage !== undefined);
+
   return {
     alarm,
     event,
     context,
     homes,
     homeName: home?.name ?? pushedAlarm?.homeName,
-    otherAlarms: convertEvents(openEvents).filter(({ id }) => id !== eventId),
+    otherAlarms: openAlarms.filter(({ id }) => id !== eventId),
     isMissing: hasErrorCode(error, 'notFound') || hasErrorCode(error, 'invalidRequest'),
   };
 }
