@@ -73,7 +73,7 @@ test('problems', async ({ page, home, openApp, captureScreen }) => {
   }
 
   await device.updateSettings({ fixedMeasurements: { coPpm: 45 } });
-  await captureProblem('co-elevated', 'The siren hasn’t sounded');
+  await captureProblem('co-elevated', 'This level can harm you');
   await page
     .getByRole('button', { name: /45 ppm/ })
     .first()

@@ -56,6 +56,16 @@ it('shows an alarm that only the device reports so far', async () => {
   expect(screen.queryByText('No smoke or CO')).toBeNull();
 });
 
+it('withholds indoor advice during a smoke alarm', async () => {
+  renderDevice({
+    ...smokeAlarm,
+    problems: [{ kind: 'smoke', hazard: 'smoke' }, { kind: 'iaqPoor' }],
+  });
+  await screen.findByText('The air is poor');
+
+  await waitFor(() => expect(screen.queryByText(/Open windows/)).toBeNull());
+});
+
 it('offers Silence for a sounding alarm', async () => {
   const alarm = buildAlarm(smokeAlarm, 'smoke');
   const { getPathname } = renderDevice(smokeAlarm, { events: [alarm] });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/application/services';
+import { useAirConfidence } from '@/application/use-air-confidence';
 import { useFeedback } from '@/application/use-feedback';
 import { NumberedSteps } from '@/components/numbered-steps';
 import { getAlarmHref, problemAppearances } from '@/components/problem-appearance';
@@ -48,8 +49,12 @@ export function ProblemCard(props: ProblemCardProps) {
   const { t } = useTranslation();
   const action = useProblemAction(props);
   const { kind } = props.problem;
-  const { replaceBy } = props.device;
+  const { homeId, replaceBy } = props.device;
+  const openHazard = useAirConfidence(homeId).openHazard?.hazard;
   if (isHazard(kind) || kind === 'noWorkingAlarm') return null;
+
+  // Steps such as opening windows or checking an outlet would keep a person inside.
+  const mustEvacuate = openHazard === 'smoke' || openHazard === 'co';
 
   return (
     <View>
@@ -61,10 +66,12 @@ export function ProblemCard(props: ProblemCardProps) {
           replaceBy: replaceBy ? formatDate(replaceBy) : '',
         })}
       />
-      <View style={styles.advice}>
-        <NumberedSteps steps={t(`device.problems.${kind}.steps`, { returnObjects: true })} />
-        {action && <Button {...action} variant="secondary" size="compact" />}
-      </View>
+      {(!mustEvacuate || kind === 'awaitingClear') && (
+        <View style={styles.advice}>
+          <NumberedSteps steps={t(`device.problems.${kind}.steps`, { returnObjects: true })} />
+          {action && <Button {...action} variant="secondary" size="compact" />}
+        </View>
+      )}
     </View>
   );
 }
