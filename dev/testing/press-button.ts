@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 /** Waits until the button is enabled, then presses it. */
-export async function pressButton(name: string): Promise<void> {
+export async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
