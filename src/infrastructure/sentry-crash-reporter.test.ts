@@ -79,8 +79,8 @@ describe('with a DSN', () => {
     ['a Wi-Fi name in a message', new Error(`Unable to connect to ${SECRET}`)],
     ['a Wi-Fi password in a cause', new Error('failed', { cause: new Error(`bad key ${SECRET}`) })],
     [
-      'a reset link on a later line',
-      new Error(`No route for\nlarum://app/reset-password?code=${SECRET}`),
+      'a reset code on a line that parses as a frame',
+      new Error(`No route\ncode ${SECRET} from larum://reset-password`),
     ],
     ['a password in a thrown object', { body: { password: SECRET } }],
     ['a session token in a thrown string', `Bearer ${SECRET}`],

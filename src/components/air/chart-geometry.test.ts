@@ -16,6 +16,7 @@ function buildGeometry(values: (number | null)[], overrides: Partial<ChartInput>
     bucketSeconds: 3_600,
     points: buildHourlyPoints(values, now),
     unit: 'celsius',
+    canSayGood: true,
     scales: airScales,
     ...overrides,
   };

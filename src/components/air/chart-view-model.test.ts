@@ -1,5 +1,5 @@
-import { buildHourlyPoints } from '@dev/in-memory-api/air-builders';
 import type { ChartPoint, Measure } from '@/models';
+import { buildHourlyPoints } from '@dev/in-memory-api/air-builders';
 
 import { describePeriod, describePoint, summarizeChart, type ChartInput } from './chart-view-model';
 
@@ -15,6 +15,7 @@ function buildInput(measure: Measure, values: (number | null)[]): ChartInput {
     to,
     bucketSeconds: 3_600,
     unit: 'celsius',
+    canSayGood: true,
   };
 }
 
@@ -40,6 +41,13 @@ it('rates a low carbon monoxide level as a warning', () => {
     label: 'Detected',
     tone: 'warning',
   });
+});
+
+it('greys a good rating that is not confirmed', () => {
+  const point: ChartPoint = { at: now.toISOString(), value: 90, band: 'good' };
+  const input = { ...buildInput('tvocPpb', [90]), canSayGood: false };
+
+  expect(describePoint(input, point, now).rating?.tone).toBe('neutral');
 });
 
 it('speaks the extremes and the gaps', () => {

@@ -7,7 +7,7 @@ import { formatDay, formatTime } from '@/content/format-time';
 import type { AirScales, Chart, ChartPoint, ChartSeries, Range } from '@/models';
 import type { TemperatureUnit } from '@/store/preferences-store';
 
-import { bandTones, coBandTones } from '../band-tones';
+import { bandTones, coBandTones, getConfirmedTone } from '../band-tones';
 import { isClimateMeasure, type Rating } from './measure-view-model';
 
 /** One series with at least one point, and what is needed to draw and describe it. */
@@ -15,6 +15,7 @@ export interface ChartInput extends ChartSeries, Omit<Chart, 'series'> {
   period: ChartPeriod;
   unit: TemperatureUnit;
   scales?: AirScales;
+  canSayGood: boolean;
 }
 
 export interface ChartReadout {
@@ -50,14 +51,15 @@ function ratePoint({ band, coBand }: ChartPoint): Rating | undefined {
 }
 
 export function describePoint(
-  { measure, unit }: ChartInput,
+  { measure, unit, canSayGood }: ChartInput,
   point: ChartPoint,
   now: Date,
 ): ChartReadout {
+  const rating = ratePoint(point);
   return {
     point,
     value: formatMeasure(measure, point.value, unit),
-    rating: ratePoint(point),
+    rating: rating && { ...rating, tone: getConfirmedTone(rating.tone, canSayGood) },
     time: t('measures.chart.time', { day: formatDay(point.at, now), time: formatTime(point.at) }),
   };
 }

@@ -8,6 +8,7 @@ import {
   useChartQuery,
   type ChartPeriod,
 } from '@/application/queries/air-queries';
+import { useAirConfidence } from '@/application/use-air-confidence';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { Card, Icon, SegmentedControl, Skeleton, spacing, Text } from '@/design-system';
 import type { Device, Measure } from '@/models';
@@ -34,14 +35,15 @@ function SeriesChart({ input }: { input: ChartInput }) {
 }
 
 interface ChartContentProps {
-  deviceId: string;
+  device: Device;
   period: ChartPeriod;
   measure: Measure;
 }
 
-function ChartContent({ deviceId, period, measure }: ChartContentProps) {
+function ChartContent({ device, period, measure }: ChartContentProps) {
   const { t } = useTranslation();
-  const query = useChartQuery(deviceId, period);
+  const query = useChartQuery(device.id, period);
+  const { canSayGood } = useAirConfidence(device.homeId);
   const { data: scales } = useAirScalesQuery();
   const unit = useTemperatureUnit();
 
@@ -53,7 +55,9 @@ function ChartContent({ deviceId, period, measure }: ChartContentProps) {
   const { series, ...timeAxis } = query.data;
   const points = series.find((item) => item.measure === measure)?.points ?? [];
   if (points.length > 0)
-    return <SeriesChart input={{ ...timeAxis, measure, points, period, unit, scales }} />;
+    return (
+      <SeriesChart input={{ ...timeAxis, measure, points, period, unit, scales, canSayGood }} />
+    );
 
   return (
     <Card style={styles.empty}>
@@ -68,15 +72,17 @@ function ChartContent({ deviceId, period, measure }: ChartContentProps) {
   );
 }
 
-/** The measure that makes the air worse than good, else the one that changes most in a day. */
-function getInitialMeasure({ capabilities, latestReading }: Device): Measure | undefined {
+/** The measure that is a problem, else the one that changes most in a day. */
+function getDefaultMeasure({ capabilities, problems, latestReading }: Device): Measure | undefined {
+  if (problems.some(({ kind, hazard }) => hazard === 'co' || kind === 'coElevated')) return 'coPpm';
   if (!capabilities.monitorsAir) return capabilities.measures[0];
   return latestReading?.worstMeasure ?? 'tvocPpb';
 }
 
 function MeasureChart({ device, period }: { device: Device; period: ChartPeriod }) {
   const { t } = useTranslation();
-  const [measure, setMeasure] = useState(getInitialMeasure(device));
+  const [selectedMeasure, setSelectedMeasure] = useState<Measure>();
+  const measure = selectedMeasure ?? getDefaultMeasure(device);
   if (!measure) return null;
 
   const options = device.capabilities.measures.map((value) => ({
@@ -88,9 +94,9 @@ function MeasureChart({ device, period }: { device: Device; period: ChartPeriod 
   return (
     <View style={styles.chart}>
       {options.length > 1 && (
-        <SegmentedControl options={options} selectedValue={measure} onSelect={setMeasure} />
+        <SegmentedControl options={options} selectedValue={measure} onSelect={setSelectedMeasure} />
       )}
-      <ChartContent deviceId={device.id} period={period} measure={measure} />
+      <ChartContent device={device} period={period} measure={measure} />
     </View>
   );
 }
