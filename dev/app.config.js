@@ -11,6 +11,6 @@ const config = JSON.parse(JSON.stringify({ ...exp, plugins }).replaceAll('"./', 
 module.exports = {
   ...config,
   platforms: [...config.platforms, 'web'],
-  web: { output: 'single', favicon: config.icon },
+  web: { output: 'single' },
   experiments: { ...config.experiments, typedRoutes: false },
 };
