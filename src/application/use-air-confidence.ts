@@ -23,6 +23,7 @@ interface AirConfidence {
 
 export function useAirConfidence(homeId: string): AirConfidence {
   const devicesQuery = useDevicesQuery(homeId);
+  const devices = devicesQuery.data ?? [];
   const freshness = useFreshness(devicesQuery);
   const coDetection = useCoDetection(homeId);
   const { data: alarms = [] } = useOpenAlarmsQuery();
@@ -30,11 +31,14 @@ export function useAirConfidence(homeId: string): AirConfidence {
   const alarmHazards = alarms
     .filter((alarm) => alarm.homeId === homeId)
     .flatMap(({ id, type, room }) => (isHazard(type) ? [{ hazard: type, room, eventId: id }] : []));
-  const deviceHazards = (devicesQuery.data ?? []).flatMap(({ room, problems }) =>
+  const deviceHazards = devices.flatMap(({ room, problems }) =>
     problems.flatMap(({ hazard, eventId }) => (hazard ? [{ hazard, room, eventId }] : [])),
   );
   const openHazard = alarmHazards[0] ?? deviceHazards[0];
 
-  const canSayGood = freshness === 'current' && !openHazard && !coDetection;
+  const hasCoWarning = devices.some(({ problems }) =>
+    problems.some(({ kind }) => kind === 'coElevated'),
+  );
+  const canSayGood = freshness === 'current' && !openHazard && !coDetection && !hasCoWarning;
   return { freshness, openHazard, coDetection, canSayGood };
 }

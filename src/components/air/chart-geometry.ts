@@ -73,6 +73,12 @@ function listTimeTicks({ period, from, to }: ChartInput, timeScale: ScaleTime<nu
   });
 }
 
+/** The label goes along whichever edge of the zone is further from the start of the series. */
+function getComfortZone(top: number, bottom: number, firstPointY = top) {
+  const isSeriesLow = firstPointY > (top + bottom) / 2;
+  return { top, bottom, labelY: isSeriesLow ? top + 15 : bottom - 6 };
+}
+
 /** The pixel positions and SVG paths of a chart that is `width` wide. */
 export function buildChartGeometry(input: ChartInput, width: number) {
   const { measure, points, period, unit, scales } = input;
@@ -100,6 +106,7 @@ export function buildChartGeometry(input: ChartInput, width: number) {
   ];
 
   const runs = splitAtGaps(points, input.bucketSeconds).map((run) => run.map(getPosition));
+  const positions = runs.flat();
   const lines = runs.filter((run) => run.length > 1);
   const drawLine = line().curve(curveMonotoneX);
   const drawArea = area().curve(curveMonotoneX).y0(bottom);
@@ -107,7 +114,7 @@ export function buildChartGeometry(input: ChartInput, width: number) {
   return {
     width,
     plot: { left, right, top, bottom },
-    positions: runs.flat(),
+    positions,
     linePath: lines.map((run) => drawLine(run)).join(''),
     // An area implies a baseline of zero, which only the gases have.
     areaPath: isClimateMeasure(measure) ? '' : lines.map((run) => drawArea(run)).join(''),
@@ -122,7 +129,7 @@ export function buildChartGeometry(input: ChartInput, width: number) {
         limit: formatMeasureValue(measure, threshold.value, unit),
       }),
     },
-    comfortZone: comfort && { top: getY(comfort.max), bottom: getY(comfort.min) },
+    comfortZone: comfort && getComfortZone(getY(comfort.max), getY(comfort.min), positions[0]?.[1]),
   };
 }
 

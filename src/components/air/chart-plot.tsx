@@ -58,7 +58,7 @@ export function ChartPlot({ geometry }: { geometry: ChartGeometry }) {
       {comfortZone && (
         <PlotLabel
           x={guideLabelX}
-          y={comfortZone.bottom - 6}
+          y={comfortZone.labelY}
           color={tones.good.accent}
           text={t('measures.chart.comfortable')}
         />

@@ -5,7 +5,6 @@ export const air = {
     compare: 'Compare all {{count}} monitors',
     moderate: 'Moderate air in the {{room}}',
     poor: 'Poor air in the {{room}}',
-    unrated: 'Not rated until the home is clear',
   },
   summary: {
     updated: 'Updated {{age}}',
@@ -31,6 +30,7 @@ export const air = {
     },
     stale: { title: 'No recent data', detail: 'Check that the device has power and is connected' },
     unrated: { title: 'Not rated yet', detail: 'The last reading had no air quality values' },
+    withheld: { title: 'Not all clear', detail: 'A warning in your home hasn’t ended yet' },
     checking: { title: 'Checking…', detail: 'Getting the latest from home' },
     unreachable: { title: 'Can’t check', detail: 'These are the last values this phone received' },
   },

@@ -3,6 +3,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildAirMonitor } from '@dev/in-memory-api/air-builders';
 import { buildDevice, buildReading, defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
+import { pressButton } from '@dev/testing/form-actions';
 import { renderApp } from '@dev/testing/render-app';
 
 const poorAir = {
@@ -15,9 +16,6 @@ const poorAir = {
 function renderAirTab(options: Parameters<typeof renderApp>[0] = {}) {
   return renderApp({ route: '/air', devices: [buildAirMonitor('Bedroom')], ...options });
 }
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 describe('for a free user', () => {
   it('shows the current values and requests nothing premium', async () => {
@@ -54,6 +52,13 @@ describe('for a free user', () => {
     renderAirTab({ devices: [buildAirMonitor('Bedroom'), smokeAlarm] });
 
     expect(await screen.findByText('Detected in the Kitchen')).toBeVisible();
+  });
+
+  it('does not call air good until a carbon monoxide warning has ended', async () => {
+    const smokeAlarm = buildDevice('smokeCo', { problems: [{ kind: 'coElevated' }] });
+    renderAirTab({ devices: [buildAirMonitor('Bedroom'), smokeAlarm] });
+
+    expect(await screen.findByText('Not all clear')).toBeVisible();
   });
 
   it('exports the readings through the share sheet', async () => {

@@ -13,11 +13,8 @@ export function AirStatusPanel({ device }: { device: Device }) {
   const now = useNow();
   const unit = useTemperatureUnit();
   const reading = useLatestReading(device);
-  const { freshness, openHazard, coDetection } = useAirConfidence(device.homeId);
-  const { icon, action, ...summary } = getAirSummary(
-    { reading, freshness, openHazard, coDetection, unit },
-    now,
-  );
+  const confidence = useAirConfidence(device.homeId);
+  const { icon, action, ...summary } = getAirSummary({ ...confidence, reading, unit }, now);
 
   return (
     <StatusPanel

@@ -16,7 +16,12 @@ const buildRoom = (room: string, values: Partial<Reading>) => ({
   latestReading: buildCurrentReading(values),
 });
 
-const input = { reading: buildCurrentReading(), freshness: 'current', unit: 'celsius' } as const;
+const input = {
+  reading: buildCurrentReading(),
+  freshness: 'current',
+  canSayGood: true,
+  unit: 'celsius',
+} as const;
 const getSummary = (overrides: Partial<AirSummaryInput>) =>
   getAirSummary({ ...input, ...overrides }, now);
 const coDetection = findCoDetection([buildRoom('Garage', { coPpm: 1, coBand: 'low' })], now);
@@ -70,12 +75,13 @@ it.each([
   ['checking', 'Checking…'],
   ['unreachable', 'Can’t check'],
 ] as const)('does not call air good while the data is %s', (freshness, title) => {
-  expect(getSummary({ freshness })).toMatchObject({ tone: 'neutral', title });
+  expect(getSummary({ freshness, canSayGood: false })).toMatchObject({ tone: 'neutral', title });
 });
 
 it('keeps poor air red while the server is unreachable', () => {
   const summary = getSummary({
     reading: buildCurrentReading({ airBand: 'poor' }),
+    canSayGood: false,
     freshness: 'unreachable',
   });
 
@@ -113,5 +119,5 @@ it('gives the advice for the measure that decides the band', () => {
 });
 
 it('does not rate a room as good in the list of rooms during an alarm', () => {
-  expect(getRoomRating({ ...input, room: 'Hall', canSayGood: false }, now).tone).toBe('neutral');
+  expect(getRoomRating('Hall', { ...input, canSayGood: false }, now).tone).toBe('neutral');
 });

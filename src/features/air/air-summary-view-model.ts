@@ -24,6 +24,7 @@ export interface AirSummaryInput {
   freshness: Freshness;
   openHazard?: OpenHazard;
   coDetection?: CoDetection;
+  canSayGood: boolean;
   unit: TemperatureUnit;
 }
 
@@ -71,6 +72,7 @@ function describeCo(
 const unratedIcons = {
   stale: Clock,
   unrated: Hourglass,
+  withheld: Wind,
   checking: Hourglass,
   unreachable: CloudOff,
 };
@@ -88,7 +90,11 @@ function describeUnrated(
   };
 }
 
-function describeReading(reading: Reading, freshness: Freshness, now: Date): AirSummaryView {
+function describeReading(
+  reading: Reading,
+  { freshness, canSayGood }: AirSummaryInput,
+  now: Date,
+): AirSummaryView {
   const { deviceId, airBand, worstMeasure, tvocBand, co2eqBand } = reading;
 
   if (isAfter(now, reading.staleAt)) {
@@ -102,8 +108,9 @@ function describeReading(reading: Reading, freshness: Freshness, now: Date): Air
   }
   // The absence of CO alone does not make air good.
   if (!airBand || (!tvocBand && !co2eqBand)) return describeUnrated('unrated', reading, now);
-  if (airBand === 'good' && freshness !== 'current')
-    return describeUnrated(freshness, reading, now);
+  if (airBand === 'good' && !canSayGood) {
+    return describeUnrated(freshness === 'current' ? 'withheld' : freshness, reading, now);
+  }
 
   const gas = worstMeasure === 'co2eqPpm' ? worstMeasure : 'tvocPpb';
   return {
@@ -116,15 +123,13 @@ function describeReading(reading: Reading, freshness: Freshness, now: Date): Air
 }
 
 /** The rating of a room's air. An alarm, or CO in any room, takes precedence over it. */
-export function getAirSummary(
-  { reading, freshness, openHazard, coDetection, unit }: AirSummaryInput,
-  now: Date,
-): AirSummaryView {
+export function getAirSummary(input: AirSummaryInput, now: Date): AirSummaryView {
+  const { reading, openHazard, coDetection, unit } = input;
   // A water alarm must not hide a CO level.
   const isWaterHazard = openHazard?.hazard === 'leak' || openHazard?.hazard === 'freeze';
   if (coDetection && (!openHazard || isWaterHazard)) return describeCo(coDetection, unit, now);
   if (openHazard) return describeHazard(openHazard);
-  if (reading) return describeReading(reading, freshness, now);
+  if (reading) return describeReading(reading, input, now);
   return {
     ...t('air.summary.noReading', { returnObjects: true }),
     tone: 'neutral',
@@ -132,18 +137,8 @@ export function getAirSummary(
   };
 }
 
-interface RoomRatingInput extends Pick<AirSummaryInput, 'reading' | 'freshness' | 'unit'> {
-  room: string;
-  canSayGood: boolean;
-}
-
-/** The short rating of one room in a list of rooms, from its own reading. */
-export function getRoomRating(
-  { room, canSayGood, ...input }: RoomRatingInput,
-  now: Date,
-): Pick<AirSummaryView, 'tone' | 'icon' | 'title'> {
+/** The rating of `room` in a list of rooms, which reports only its own CO. */
+export function getRoomRating(room: string, input: AirSummaryInput, now: Date): AirSummaryView {
   const coDetection = findCoDetection([{ room, latestReading: input.reading }], now);
-  const summary = getAirSummary({ ...input, coDetection }, now);
-  if (summary.tone !== 'good' || canSayGood) return summary;
-  return { tone: 'neutral', icon: Wind, title: t('air.rooms.unrated') };
+  return getAirSummary({ ...input, coDetection }, now);
 }

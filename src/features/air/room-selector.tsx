@@ -52,7 +52,8 @@ function RoomChoice({ device, ...rowProps }: RoomChoiceProps) {
   const { freshness, canSayGood } = useAirConfidence(device.homeId);
   const unit = useTemperatureUnit();
   const { icon, tone, title } = getRoomRating(
-    { room: device.room, reading, freshness, canSayGood, unit },
+    device.room,
+    { reading, freshness, canSayGood, unit },
     useNow(),
   );
 

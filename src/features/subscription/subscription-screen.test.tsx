@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Billing } from '@/application/services/billing';
 import { activeSubscription } from '@dev/in-memory-api/air-builders';
 import { setControls } from '@dev/stand-ins/controls';
 import { sandboxBilling } from '@dev/stand-ins/sandbox-billing';
+import { pressButton } from '@dev/testing/form-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 import { RESUBMISSION_INTERVAL_MS } from './use-purchase-sync';
@@ -17,9 +18,6 @@ const unsyncedBilling: Billing = {
   ...sandboxBilling,
   getStatus: async () => ({ willRenew: false }),
 };
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 describe('buying', () => {
   it('shows the discount code once the server accepts the receipt', async () => {
