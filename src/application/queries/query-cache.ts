@@ -41,5 +41,3 @@ export function useLiveQueryOptions() {
     refetchOnWindowFocus: 'always',
   } as const;
 }
-
-export { queryPersister } from './stored-queries';

@@ -32,5 +32,3 @@ export function createPersistOptions(): PersistQueryClientProviderProps['persist
 export function deleteStoredQueries(): Promise<void> {
   return AsyncStorage.removeItem(STORAGE_KEY);
 }
-
-export const queryPersister = { removeClient: deleteStoredQueries };

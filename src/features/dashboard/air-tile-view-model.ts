@@ -12,7 +12,6 @@ import type { TemperatureUnit } from '@/store/preferences-store';
 interface AirTileInput {
   room: string;
   reading?: Reading;
-  /** False during an alarm or while the data is unconfirmed. */
   canSayGood: boolean;
   unit: TemperatureUnit;
 }

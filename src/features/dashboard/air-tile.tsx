@@ -3,6 +3,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 
 import { useLatestReading } from '@/application/queries/device-queries';
+import { useAirConfidence } from '@/application/use-air-confidence';
 import { useNow } from '@/application/use-now';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
@@ -12,7 +13,8 @@ import type { Device } from '@/models';
 import { getAirTile } from './air-tile-view-model';
 
 /** The air in the home's worst room. */
-export function AirTile({ device, canSayGood }: { device: Device; canSayGood: boolean }) {
+export function AirTile({ device }: { device: Device }) {
+  const { canSayGood } = useAirConfidence(device.homeId);
   const reading = useLatestReading(device);
   const unit = useTemperatureUnit();
   const { tone, ...text } = getAirTile({ room: device.room, reading, canSayGood, unit }, useNow());

@@ -23,7 +23,6 @@ export function DashboardScreen() {
     useDashboardController();
   const { problems, freshness } = summaryInput;
   const isCurrent = freshness === 'current';
-  const canSayAirIsGood = isCurrent && !problems.some(({ isAlarm }) => isAlarm);
 
   const addButton = home.role === 'owner' && (
     <IconButton
@@ -53,11 +52,7 @@ export function DashboardScreen() {
             <>
               <HomeStatusPanel {...summaryInput} devices={devices} />
               <ProblemList problems={problems} />
-              {airDevice ? (
-                <AirTile device={airDevice} canSayGood={canSayAirIsGood} />
-              ) : (
-                <AirSuggestionTile />
-              )}
+              {airDevice ? <AirTile device={airDevice} /> : <AirSuggestionTile />}
               <Section title={t('dashboard.devices')}>
                 <Grid>
                   {devices.map((device) => (
