@@ -126,6 +126,8 @@ describe('password reset', () => {
 
   it('revokes the session from which it was started', async () => {
     const { api } = renderApp({ route: '/account/password' });
+    // Without latency, `act` batches the end of one session and the start of the next into one render.
+    api.setHandler('POST /v1/auth/sign-out', () => new Promise((resolve) => setTimeout(resolve, 500)));
     await pressButton('Forgot password?');
     await pressButton('I already have a code');
     await fillForm({ Code: 'ABCD-EFGH-2345', 'New password': login.Password });

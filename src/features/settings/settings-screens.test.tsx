@@ -1,11 +1,14 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { buildContact, buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
 import { pressButton } from '@dev/testing/form-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
-const findSwitch = (name: string) => screen.findByRole('switch', { name });
+// Testing Library's role queries and `toBeChecked` recognize only the iOS switch.
+const findSwitch = (label: string) => screen.findByLabelText(label);
+const listSwitchProps = () => screen.UNSAFE_getAllByType(Switch).map(({ props }) => props);
 
 async function turnOffSwitch(name: string) {
   fireEvent(await findSwitch(name), 'valueChange', false);
@@ -49,7 +52,7 @@ describe('Notifications', () => {
     renderApp({ route });
     await findSwitch('Air quality');
 
-    expect(screen.queryByRole('switch', { name: /^Alarms|carbon monoxide/ })).toBeNull();
+    expect(screen.queryByLabelText(/^Alarms|carbon monoxide/)).toBeNull();
   });
 
   it('keeps both of two quick changes on a slow connection', async () => {
@@ -78,7 +81,7 @@ describe('Notifications', () => {
     await turnOffSwitch('Device health');
 
     await screen.findByText('Something went wrong. Please try again.');
-    expect(await findSwitch('Device health')).toBeChecked();
+    expect(listSwitchProps()).toContainEqual(expect.objectContaining({ 'aria-label': 'Device health', value: true }));
   });
 
   it('says why the switches are disabled offline', async () => {
@@ -103,6 +106,6 @@ describe('Notifications', () => {
 
     await screen.findByText('Set by the home’s owner');
 
-    expect(screen.queryByRole('switch', { name: /Escalate/ })).toBeNull();
+    expect(screen.queryByLabelText(/Escalate/)).toBeNull();
   });
 });
