@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { defaultUser } from '@dev/in-memory-api/builders';
-import { fillForm, pressButton } from '@dev/testing/form-actions';
+import { fillForm } from '@dev/testing/fill-form';
+import { pressButton } from '@dev/testing/press-button';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 async function openEditedForm() {

@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { defaultHome, defaultUser } from '@dev/in-memory-api/builders';
 import { SESSION_TOKEN } from '@dev/in-memory-api/records';
 import { setControls } from '@dev/stand-ins/controls';
-import { fillForm, pressButton } from '@dev/testing/form-actions';
+import { fillForm } from '@dev/testing/fill-form';
+import { pressButton } from '@dev/testing/press-button';
 import { renderApp } from '@dev/testing/render-app';
 
 const findWelcomeScreen = () => screen.findByRole('heading', { name: 'Larum' });

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 
 import { defaultUser } from '@dev/in-memory-api/builders';
 import { SESSION_TOKEN } from '@dev/in-memory-api/records';
-import { fillForm, pressButton } from '@dev/testing/form-actions';
+import { fillForm } from '@dev/testing/fill-form';
+import { pressButton } from '@dev/testing/press-button';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const login = { 'E-mail': defaultUser.email, Password: 'a long password' };
@@ -127,7 +128,10 @@ describe('password reset', () => {
   it('revokes the session from which it was started', async () => {
     const { api } = renderApp({ route: '/account/password' });
     // Without latency, `act` batches the end of one session and the start of the next into one render.
-    api.setHandler('POST /v1/auth/sign-out', () => new Promise((resolve) => setTimeout(resolve, 500)));
+    api.setHandler(
+      'POST /v1/auth/sign-out',
+      () => new Promise((resolve) => setTimeout(resolve, 500)),
+    );
     await pressButton('Forgot password?');
     await pressButton('I already have a code');
     await fillForm({ Code: 'ABCD-EFGH-2345', 'New password': login.Password });

@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildContact, defaultHome } from '@dev/in-memory-api/builders';
-import { fillForm, pressButton } from '@dev/testing/form-actions';
+import { fillForm } from '@dev/testing/fill-form';
+import { pressButton } from '@dev/testing/press-button';
 import { renderApp } from '@dev/testing/render-app';
 
 const route = '/contacts';

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { Home } from '@/models';
 import { defaultHome } from '@dev/in-memory-api/builders';
-import { fillForm, pressButton } from '@dev/testing/form-actions';
+import { fillForm } from '@dev/testing/fill-form';
+import { pressButton } from '@dev/testing/press-button';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const lakeHouse: Home = { ...defaultHome, id: 'home-lake', name: 'Lake House', address: undefined };

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import type { Home, Membership } from '@/models';
 import { buildMembership, defaultHome, defaultUser } from '@dev/in-memory-api/builders';
-import { fillForm, pressButton } from '@dev/testing/form-actions';
+import { fillForm } from '@dev/testing/fill-form';
+import { pressButton } from '@dev/testing/press-button';
 import { renderApp } from '@dev/testing/render-app';
 
 const memberHome: Home = { ...defaultHome, role: 'member' };

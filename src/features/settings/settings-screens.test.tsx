@@ -3,7 +3,7 @@ import { Switch } from 'react-native';
 
 import { buildContact, buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
-import { pressButton } from '@dev/testing/form-actions';
+import { pressButton } from '@dev/testing/press-button';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 // Testing Library's role queries and `toBeChecked` recognize only the iOS switch.
@@ -81,7 +81,9 @@ describe('Notifications', () => {
     await turnOffSwitch('Device health');
 
     await screen.findByText('Something went wrong. Please try again.');
-    expect(listSwitchProps()).toContainEqual(expect.objectContaining({ 'aria-label': 'Device health', value: true }));
+    expect(listSwitchProps()).toContainEqual(
+      expect.objectContaining({ 'aria-label': 'Device health', value: true }),
+    );
   });
 
   it('says why the switches are disabled offline', async () => {

@@ -1,8 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export async function fillForm(valuesByLabel: Record<string, string>): Promise<void> {
   for (const [label, value] of Object.entries(valuesByLabel)) {
