@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
-import { pressButton } from './press-button';
+import { pressButton } from './user-actions';
 
 export const SERIAL = 'CQ7K2M9X4T1B';
 export const WIFI_PASSWORD = ' correct horse 42 ';

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -15,7 +15,7 @@ const MAX_SUGGESTION_COUNT = 9;
 const deviceNameSchema = z.object({ room: nameSchema, name: nameSchema });
 
 export function useDeviceNameForm(defaultValues: z.input<typeof deviceNameSchema>) {
-  return useForm({ resolver: zodResolver(deviceNameSchema), defaultValues });
+  return useForm({ resolver: standardSchemaResolver(deviceNameSchema), defaultValues });
 }
 
 export type DeviceNameForm = ReturnType<typeof useDeviceNameForm>;

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { defaultUser } from '@dev/in-memory-api/builders';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 async function openEditedForm() {

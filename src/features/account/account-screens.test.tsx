@@ -4,7 +4,7 @@ import { defaultHome, defaultUser } from '@dev/in-memory-api/builders';
 import { SESSION_TOKEN } from '@dev/in-memory-api/records';
 import { setControls } from '@dev/stand-ins/controls';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
 
 const findWelcomeScreen = () => screen.findByRole('heading', { name: 'Larum' });

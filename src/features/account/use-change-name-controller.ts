@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
@@ -18,7 +18,7 @@ export function useChangeNameController() {
   const { showToast } = useFeedback();
   const displayName = useUserQuery().data?.displayName ?? '';
   const form = useForm({
-    resolver: zodResolver(userSchema),
+    resolver: standardSchemaResolver(userSchema),
     values: { displayName },
     resetOptions: { keepDirtyValues: true, keepIsSubmitSuccessful: true },
   });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -16,7 +16,7 @@ export function useChangePasswordController() {
   const api = useApi();
   const { showToast } = useFeedback();
   const form = useForm({
-    resolver: zodResolver(passwordChangeSchema),
+    resolver: standardSchemaResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
 

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
@@ -21,7 +21,10 @@ export function useDeleteAccountController() {
   const { showToast } = useFeedback();
   const homesQuery = useHomesQuery();
   const isSubscribed = useSubscriptionQuery().data?.active === true;
-  const form = useForm({ resolver: zodResolver(deletionSchema), defaultValues: { password: '' } });
+  const form = useForm({
+    resolver: standardSchemaResolver(deletionSchema),
+    defaultValues: { password: '' },
+  });
 
   const submitForm = useFormSubmit(form, async (body) => {
     await api.sendRequest('DELETE /v1/me', { body });

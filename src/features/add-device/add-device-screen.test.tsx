@@ -2,7 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { defaultHome } from '@dev/in-memory-api/builders';
 import { scanCode, SERIAL } from '@dev/testing/add-device-steps';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
 
 const route = '/add-device';

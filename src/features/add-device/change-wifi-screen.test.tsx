@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 import { enterWifiPassword, WIFI_PASSWORD } from '@dev/testing/add-device-steps';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const device = buildDevice('smokeCo', { lastSeenAt: '2026-01-01T12:00:00Z' });

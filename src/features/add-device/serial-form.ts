@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -16,7 +16,7 @@ const serialFormSchema = z.object({
 
 export function useSerialForm(initialIdentity: DeviceIdentity | undefined) {
   return useForm({
-    resolver: zodResolver(serialFormSchema),
+    resolver: standardSchemaResolver(serialFormSchema),
     defaultValues: initialIdentity ?? { serial: '' },
   });
 }

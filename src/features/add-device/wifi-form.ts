@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -27,7 +27,10 @@ export const wifiSchema = z.object({
 
 /** The only holder of the Wi-Fi password, which is discarded when its screen unmounts. */
 export function useWifiForm() {
-  return useForm({ resolver: zodResolver(wifiSchema), defaultValues: { ssid: '', password: '' } });
+  return useForm({
+    resolver: standardSchemaResolver(wifiSchema),
+    defaultValues: { ssid: '', password: '' },
+  });
 }
 
 export type WifiForm = ReturnType<typeof useWifiForm>;

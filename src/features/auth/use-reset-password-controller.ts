@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useLocalSearchParams } from 'expo-router';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
@@ -18,7 +18,7 @@ export function useResetPasswordController() {
   const { showToast } = useFeedback();
   const { code = '', email } = useLocalSearchParams<{ code?: string; email?: string }>();
   const form = useForm({
-    resolver: zodResolver(resetPasswordSchema),
+    resolver: standardSchemaResolver(resetPasswordSchema),
     // Not `defaultValues`, because the e-mail's link can arrive while this screen is open.
     values: { code, password: '' },
   });

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -18,7 +18,7 @@ export function useSignInController() {
   const isExpired = useSessionStore((state) => state.status === 'expired');
   const expiredEmail = useSessionStore((state) => state.expiredEmail);
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: standardSchemaResolver(signInSchema),
     defaultValues: { email: email ?? expiredEmail ?? '', password: '' },
   });
   const submitForm = useFormSubmit(form, async (body) => {

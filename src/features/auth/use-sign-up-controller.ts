@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
@@ -19,7 +19,7 @@ export function useSignUpController() {
   const startSession = useStartSession();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const form = useForm({
-    resolver: zodResolver(signUpSchema),
+    resolver: standardSchemaResolver(signUpSchema),
     defaultValues: { displayName: '', email, password: '' },
   });
   const { isDirty } = useFormState({ control: form.control });

@@ -2,7 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildContact, defaultHome } from '@dev/in-memory-api/builders';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
 
 const route = '/contacts';

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useForm, useWatch } from 'react-hook-form';
@@ -31,7 +31,7 @@ export function useContactFormController(contact: Contact | undefined) {
   const { regionCode } = useServices().phone.getLocale();
   const canSendTexts = useDeliveryChannelsQuery().data?.smsConfigured !== false;
   const form = useForm({
-    resolver: zodResolver(createContactSchema(regionCode)),
+    resolver: standardSchemaResolver(createContactSchema(regionCode)),
     defaultValues: {
       name: contact?.name ?? '',
       phone: contact?.phone ? formatPhoneNumber(contact.phone) : '',

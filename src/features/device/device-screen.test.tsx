@@ -10,7 +10,7 @@ import {
   buildReading,
   defaultHome,
 } from '@dev/in-memory-api/builders';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const smokeAlarm = buildDevice('smokeCo');

@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { Acknowledgement } from '@/models';
 import { buildDevice } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const device = buildDevice('smokeCo');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { sampleHomeCoordinates, standInLocation } from '@dev/stand-ins/location';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
 
 it('creates a home at the phone’s location, in its time zone', async () => {

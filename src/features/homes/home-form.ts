@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -22,7 +22,7 @@ const homeSchema = z.object({
 });
 
 export function useHomeForm(defaultValues: z.input<typeof homeSchema>) {
-  return useForm({ resolver: zodResolver(homeSchema), defaultValues });
+  return useForm({ resolver: standardSchemaResolver(homeSchema), defaultValues });
 }
 
 export type HomeFormControl = ReturnType<typeof useHomeForm>['control'];

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
@@ -16,7 +16,10 @@ export function useInviteMemberController(homeId: string) {
   const api = useApi();
   const queryClient = useQueryClient();
   const { showToast } = useFeedback();
-  const form = useForm({ resolver: zodResolver(invitationSchema), defaultValues: { email: '' } });
+  const form = useForm({
+    resolver: standardSchemaResolver(invitationSchema),
+    defaultValues: { email: '' },
+  });
 
   const submitForm = useFormSubmit(form, async (body) => {
     const path = { homeId };

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { t } from 'i18next';
@@ -20,7 +20,7 @@ export function useJoinHomeController() {
   const { showToast } = useFeedback();
   const { data: user } = useUserQuery();
   const { code = '' } = useLocalSearchParams<{ code?: string }>();
-  const form = useForm({ resolver: zodResolver(joinSchema), values: { code } });
+  const form = useForm({ resolver: standardSchemaResolver(joinSchema), values: { code } });
 
   const submitForm = useFormSubmit(form, async (body) => {
     const home = await api.sendRequest('POST /v1/invitations/acceptance', { body });

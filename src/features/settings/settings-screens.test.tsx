@@ -3,7 +3,7 @@ import { Switch } from 'react-native';
 
 import { buildContact, buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 // Testing Library's role queries and `toBeChecked` recognize only the iOS switch.

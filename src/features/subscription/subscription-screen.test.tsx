@@ -4,7 +4,7 @@ import type { Billing } from '@/application/services/billing';
 import { activeSubscription } from '@dev/in-memory-api/air-builders';
 import { setControls } from '@dev/stand-ins/controls';
 import { sandboxBilling } from '@dev/stand-ins/sandbox-billing';
-import { pressButton } from '@dev/testing/form-actions';
+import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 import { RESUBMISSION_INTERVAL_MS } from './use-purchase-sync';

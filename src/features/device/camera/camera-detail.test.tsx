@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildDevice, buildEvent } from '@dev/in-memory-api/builders';
-import { pressButton } from '@dev/testing/press-button';
+import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
 
 const camera = buildDevice('camera', { state: 'retired', level: 'inactive' });
