@@ -113,6 +113,8 @@ const config: ExpoConfig = {
   extra: {
     serverUrl: env.LARUM_SERVER_URL,
     shopUrl: env.LARUM_SHOP_URL,
+    termsUrl: env.LARUM_TERMS_URL,
+    privacyUrl: env.LARUM_PRIVACY_URL,
     sentryDsn: env.SENTRY_DSN,
     deviceHotspotUrl: `http://${DEVICE_HOTSPOT_HOST}`,
     hasGoogleMapsKey: Boolean(env.GOOGLE_MAPS_API_KEY),

@@ -21,6 +21,7 @@ import { showSystemBanner, SystemBanner } from './browser/system-banner';
 import { createControlledServices } from './stand-ins/controlled-services';
 import { useControls } from './stand-ins/controls';
 import { createSimulatorProvisioner, getDevStackUrls, pollSentPushes } from './stand-ins/dev-stack';
+import { exampleUrls } from './stand-ins/example-urls';
 import { createStandInPushNotifications } from './stand-ins/push-notifications';
 
 connectStoredControls();
@@ -43,7 +44,7 @@ const services: Services = {
     createSimulatorScanner(simulatorUrl),
   ),
   realtime: createSocketRealtime(serverUrl),
-  appInfo: { version: readBuildConfig().version, shopUrl: 'https://shop.example.com' },
+  appInfo: { version: readBuildConfig().version, ...exampleUrls },
   pushNotifications: {
     ...pushNotifications,
     getToken: () => pushPollingStart.then(() => pushNotifications.getToken()),

@@ -8,6 +8,7 @@ import { channelIds } from '@/infrastructure/notification-channels';
 import { createPhoneServices } from '@/infrastructure/phone-services';
 
 import { createSimulatorProvisioner, getDevStackUrls, pollSentPushes } from './stand-ins/dev-stack';
+import { exampleUrls } from './stand-ins/example-urls';
 import { sandboxBilling } from './stand-ins/sandbox-billing';
 
 const { serverUrl, simulatorUrl } = getDevStackUrls(Constants.expoConfig?.hostUri ?? '');
@@ -16,6 +17,7 @@ const token = `dev-phone-${Constants.sessionId}`;
 
 const services: Services = {
   ...phoneServices,
+  appInfo: { ...phoneServices.appInfo, ...exampleUrls },
   pushNotifications: {
     ...phoneServices.pushNotifications,
     getToken: () => Promise.resolve({ token, platform: Platform.OS === 'ios' ? 'ios' : 'android' }),

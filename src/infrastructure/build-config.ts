@@ -6,6 +6,8 @@ const configSchema = z.object({
   extra: z.object({
     serverUrl: z.string().optional(),
     shopUrl: z.string().optional(),
+    termsUrl: z.string().optional(),
+    privacyUrl: z.string().optional(),
     sentryDsn: z.string().optional(),
     deviceHotspotUrl: z.string(),
     hasGoogleMapsKey: z.boolean(),

@@ -23,11 +23,12 @@ import { unavailableBilling } from './unavailable-billing';
 /** The real adapter of every service. */
 export function createPhoneServices(serverUrl: string): Services {
   const config = readBuildConfig();
+  const { version, shopUrl, termsUrl, privacyUrl } = config;
   // Google Maps crashes the app without a key. iOS uses Apple Maps, which needs none.
   const canShowMap = Platform.OS === 'ios' || config.hasGoogleMapsKey;
 
   return {
-    appInfo: { version: config.version, shopUrl: config.shopUrl },
+    appInfo: { version, shopUrl, termsUrl, privacyUrl },
     apiTransport: createAxiosTransport(serverUrl),
     realtime: createSocketRealtime(serverUrl),
     tokenStorage: secureTokenStorage,

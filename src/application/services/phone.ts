@@ -9,6 +9,9 @@ export interface AppInfo {
   version: string;
   /** The maker's online shop. Without it the app shows no shop links. */
   shopUrl?: string;
+  /** The maker's terms of use and privacy policy. The app links to each only if it is set. */
+  termsUrl?: string;
+  privacyUrl?: string;
 }
 
 export interface TokenStorage {
