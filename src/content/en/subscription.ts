@@ -19,6 +19,8 @@ export const subscription = {
   buy: 'Buy',
   restore: 'Restore purchase',
   alertsAreFree: 'Safety alerts are always free.',
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
   offline: 'Go online to buy or restore Larum Plus.',
   noPlan: 'Can’t reach the store to get the price.',
   expired: {

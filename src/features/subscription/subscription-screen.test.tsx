@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import type { Billing } from '@/application/services/billing';
 import { activeSubscription } from '@dev/in-memory-api/air-builders';
 import { setControls } from '@dev/stand-ins/controls';
+import { exampleUrls } from '@dev/stand-ins/example-urls';
 import { sandboxBilling } from '@dev/stand-ins/sandbox-billing';
 import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
@@ -168,4 +169,25 @@ it('says when an expired plan ended', async () => {
   });
 
   expect(await screen.findByText('Your plan ended on Jun 1, 2025')).toBeVisible();
+});
+
+describe('legal links', () => {
+  it.each([
+    ['Terms of use', exampleUrls.termsUrl],
+    ['Privacy policy', exampleUrls.privacyUrl],
+  ])('opens %s', async (label, expectedUrl) => {
+    const { services } = renderApp({ route });
+
+    await pressButton(label);
+
+    expect(services.phone.openUrl).toHaveBeenCalledWith(expectedUrl);
+  });
+
+  it('are absent from a build without their URLs', async () => {
+    renderApp({ route, services: { appInfo: { version: '1.0.0' } } });
+
+    await screen.findByText('Monthly');
+
+    expect(screen.queryByRole('button', { name: /Terms|Privacy/ })).toBeNull();
+  });
 });

@@ -6,6 +6,7 @@ import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { Button, ListSkeleton, Skeleton } from '@/design-system';
 
+import { LegalLinks } from './legal-links';
 import { PurchaseActions } from './purchase-actions';
 import { ActivePlan, PlanOffer } from './subscription-content';
 import { usePurchaseSync } from './use-purchase-sync';
@@ -39,6 +40,7 @@ export function SubscriptionScreen() {
           )
         }
       </QueryContent>
+      <LegalLinks />
     </Screen>
   );
 }
