@@ -8,7 +8,6 @@ import {
   useChartQuery,
   type ChartPeriod,
 } from '@/application/queries/air-queries';
-import { useAirConfidence } from '@/application/use-air-confidence';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { Card, Icon, SegmentedControl, Skeleton, spacing, Text } from '@/design-system';
 import type { Device, Measure } from '@/models';
@@ -17,7 +16,10 @@ import { buildChartGeometry, CHART_HEIGHT } from './chart-geometry';
 import { ChartPlot } from './chart-plot';
 import { ChartScrubber } from './chart-scrubber';
 import type { ChartInput } from './chart-view-model';
-import { InlineFailure } from './inline-failure';
+import { useDeviceConfidence } from './use-device-confidence';
+import { useRefetchOnReading } from './use-refetch-on-reading';
+import { hasCoProblem } from '../device-problems';
+import { InlineFailure } from '../inline-failure';
 
 const READOUT_HEIGHT = 40;
 
@@ -43,9 +45,10 @@ interface ChartContentProps {
 function ChartContent({ device, period, measure }: ChartContentProps) {
   const { t } = useTranslation();
   const query = useChartQuery(device.id, period);
-  const { canSayGood } = useAirConfidence(device.homeId);
+  const { canSayGood } = useDeviceConfidence(device);
   const { data: scales } = useAirScalesQuery();
   const unit = useTemperatureUnit();
+  useRefetchOnReading(device, query.refetch);
 
   if (!query.data) {
     if (query.error) return <InlineFailure title={t('measures.chart.failed')} query={query} />;
@@ -73,13 +76,15 @@ function ChartContent({ device, period, measure }: ChartContentProps) {
 }
 
 /** The measure that is a problem, else the one that changes most in a day. */
-function getDefaultMeasure({ capabilities, problems, latestReading }: Device): Measure | undefined {
-  if (problems.some(({ kind, hazard }) => hazard === 'co' || kind === 'coElevated')) return 'coPpm';
+function getDefaultMeasure(device: Device): Measure | undefined {
+  const { capabilities, latestReading } = device;
+  if (hasCoProblem(device)) return 'coPpm';
   if (!capabilities.monitorsAir) return capabilities.measures[0];
   return latestReading?.worstMeasure ?? 'tvocPpb';
 }
 
-function MeasureChart({ device, period }: { device: Device; period: ChartPeriod }) {
+/** One chart for each measure of `device`. The `week` period needs a subscription. */
+export function MeasureChart({ device, period }: { device: Device; period: ChartPeriod }) {
   const { t } = useTranslation();
   const [selectedMeasure, setSelectedMeasure] = useState<Measure>();
   const measure = selectedMeasure ?? getDefaultMeasure(device);
@@ -99,16 +104,6 @@ function MeasureChart({ device, period }: { device: Device; period: ChartPeriod 
       <ChartContent device={device} period={period} measure={measure} />
     </View>
   );
-}
-
-/** The last 24 hours of each measure of `device`. */
-export function DayChart({ device }: { device: Device }) {
-  return <MeasureChart device={device} period="day" />;
-}
-
-/** The last 7 days of each measure of `device`, for subscribers. */
-export function WeekChart({ device }: { device: Device }) {
-  return <MeasureChart device={device} period="week" />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { useAirSummaryQuery } from '@/application/queries/air-queries';
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useAirConfidence } from '@/application/use-air-confidence';
 import { useNow } from '@/application/use-now';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { Card, Grid } from '@/design-system';
@@ -12,12 +11,13 @@ import type { Device } from '@/models';
 import { MeasureReadout } from './measure-readout';
 import { MeasureSheet } from './measure-sheet';
 import { listMeasureViews, type TileMeasure } from './measure-view-model';
+import { useDeviceConfidence } from './use-device-confidence';
 
 /** A tile for each measure of `device` except carbon monoxide. A tile opens its explanation. */
 export function MeasureTiles({ device }: { device: Device }) {
   const reading = useLatestReading(device);
   const { data: summary } = useAirSummaryQuery(device.id);
-  const { canSayGood } = useAirConfidence(device.homeId);
+  const { canSayGood } = useDeviceConfidence(device);
   const unit = useTemperatureUnit();
   const now = useNow();
   // The measure outlives `isOpen`, so that the sheet keeps its content while it fades out.

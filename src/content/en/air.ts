@@ -31,6 +31,10 @@ export const air = {
     stale: { title: 'No recent data', detail: 'Check that the device has power and is connected' },
     unrated: { title: 'Not rated yet', detail: 'The last reading had no air quality values' },
     withheld: { title: 'Not all clear', detail: 'A warning in your home hasn’t ended yet' },
+    unreliable: {
+      title: 'Can’t be sure',
+      detail: 'This monitor needs attention, so its values may be wrong',
+    },
     checking: { title: 'Checking…', detail: 'Getting the latest from home' },
     unreachable: { title: 'Can’t check', detail: 'These are the last values this phone received' },
   },
@@ -112,12 +116,6 @@ export const air = {
     unknown: { title: 'Not known', detail: 'Needs a current temperature and humidity' },
   },
   reports: { latest: 'Latest: {{week}}', schedule: 'A new one every Monday' },
-  export: {
-    title: 'Export readings',
-    subtitle: 'A spreadsheet (CSV) of this device’s readings',
-    busy: 'Preparing the file…',
-    offline: 'Available when you’re back online',
-  },
   monitor: { title: 'This monitor', subtitle: 'Last 24 hours, status and test' },
   showcase: {
     title: 'Know the air you live in',

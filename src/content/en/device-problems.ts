@@ -1,14 +1,32 @@
-import type { ProblemKind } from '@/models';
-
 const replaceStep = 'Put up a new one, add it here, then remove this one.';
+
+const awaitingClear = {
+  title: 'Marked resolved, but not cleared',
+  message: 'The device hasn’t reported that the danger has passed.',
+} as const;
 
 export const deviceProblems = {
   awaitingClear: {
-    title: 'Marked resolved, but not cleared',
-    message: 'The device hasn’t reported that the danger has passed.',
+    ...awaitingClear,
     steps: [
       'Treat the danger as real until the device clears it.',
-      'For smoke or carbon monoxide, stay out and call emergency services if you’re unsure.',
+      'Stay out, and call emergency services if you’re unsure.',
+    ],
+  },
+  waterAwaitingClear: {
+    ...awaitingClear,
+    steps: [
+      'Check the area again for water or cold pipes.',
+      'The detector clears by itself once it’s dry and warm.',
+    ],
+  },
+  coHigh: {
+    title: 'Carbon monoxide is dangerously high',
+    message: 'Don’t wait for the siren.',
+    steps: [
+      'Get everyone into fresh air now.',
+      'Call emergency services from outside.',
+      'Stay out until you’re told it’s safe.',
     ],
   },
   coElevated: {
@@ -83,4 +101,4 @@ export const deviceProblems = {
     message: 'Sensors wear out. This one reaches the end of its life on {{replaceBy}}.',
     steps: ['Get a replacement before that date.', replaceStep],
   },
-} as const satisfies Partial<Record<ProblemKind, object>>;
+} as const;

@@ -5,7 +5,7 @@ export const device = {
     clear: 'No {{hazards}}',
     hazardSeparator: ' or ',
     hazards: { smoke: 'smoke', co: 'CO', leak: 'leak', freeze: 'freeze risk' },
-    coDetected: 'Some carbon monoxide',
+    coDetected: 'Carbon monoxide detected',
     notClear: 'Not clear yet',
     unreliable: 'May not protect you',
     offline: 'Not reporting',
@@ -38,6 +38,13 @@ export const device = {
       missing: 'Waiting for a carbon monoxide reading',
     },
     peak: '24-hour peak {{value}}',
+    recentPeak: {
+      title: 'Carbon monoxide reached {{level}} {{age}}',
+      elevated: 'It can build up again. Have anything that burns fuel checked before you use it.',
+      high: 'It can build up again. If nobody has checked the source, stay out and call for help.',
+    },
+    otherDevice: 'Carbon monoxide in your home',
+    openOtherDevice: 'View',
     explanation:
       'Carbon monoxide is a poisonous gas that you can’t see or smell. It comes from anything that burns fuel: furnaces, water heaters, stoves, fireplaces and cars. Headache, dizziness and nausea are the first signs.',
     levels: {
@@ -72,6 +79,7 @@ export const device = {
     weakSignalHint: 'Move it or your router closer',
     noConnection: 'No connection',
     unknown: 'Not reported',
+    lastKnown: 'At its last check-in',
     lastTest: 'Last test',
     neverTested: 'Not tested yet',
   },
@@ -82,11 +90,6 @@ export const device = {
     ended: 'Past its replacement date',
     installed: 'Installed {{date}}',
     replaceBy: 'Replace by {{date}}',
-  },
-  exportReadings: {
-    title: 'Export readings',
-    subtitle: 'As a spreadsheet (CSV)',
-    busy: 'Preparing the file…',
   },
   alerts: {
     title: 'Recent alerts',
@@ -107,6 +110,10 @@ export const device = {
     alarm:
       '{{name}} will still sound at home, but it won’t alert your phone or your contacts. Its readings are deleted after 30 days.',
     camera: '{{name}} is retired, so it can’t be added again.',
+    openHazard: {
+      title: 'Its alarm hasn’t cleared',
+      message: 'Removing it ends the alarm on every phone, but not the danger.',
+    },
     confirm: 'Remove device',
     done: '{{name}} was removed',
   },

@@ -71,6 +71,12 @@ export const measures = {
       },
     },
   },
+  export: {
+    title: 'Export readings',
+    subtitle: 'As a spreadsheet (CSV)',
+    busy: 'Preparing the file…',
+    offline: 'Available when you’re back online',
+  },
   chart: {
     periods: { day: 'Last 24 hours', week: 'Last 7 days' },
     empty: { day: 'No readings in the last 24 hours', week: 'No readings in the last 7 days' },

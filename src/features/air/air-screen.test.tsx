@@ -61,6 +61,12 @@ describe('for a free user', () => {
     expect(await screen.findByText('Not all clear')).toBeVisible();
   });
 
+  it('does not call the air of a faulty monitor good', async () => {
+    renderAirTab({ devices: [{ ...buildAirMonitor('Bedroom'), problems: [{ kind: 'fault' }] }] });
+
+    expect(await screen.findByText('Can’t be sure')).toBeVisible();
+  });
+
   it('exports the readings through the share sheet', async () => {
     const { services } = renderAirTab();
 
@@ -140,6 +146,6 @@ describe('without an air monitor', () => {
     await pressButton(/^Plug-in CO alarm/);
 
     expect(screen.getByText('The home’s owner adds new devices.')).toBeVisible();
-    expect(screen.queryByRole('button', { name: /add it/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'I already have one' })).toBeNull();
   });
 });

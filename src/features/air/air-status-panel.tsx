@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useAirConfidence } from '@/application/use-air-confidence';
 import { useNow } from '@/application/use-now';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
+import { useDeviceConfidence } from '@/components/air/use-device-confidence';
 import { Button, getPanelAccent, Icon, StatusPanel } from '@/design-system';
 import type { Device } from '@/models';
 
@@ -13,7 +13,7 @@ export function AirStatusPanel({ device }: { device: Device }) {
   const now = useNow();
   const unit = useTemperatureUnit();
   const reading = useLatestReading(device);
-  const confidence = useAirConfidence(device.homeId);
+  const confidence = useDeviceConfidence(device);
   const { icon, action, ...summary } = getAirSummary({ ...confidence, reading, unit }, now);
 
   return (

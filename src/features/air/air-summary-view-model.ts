@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Leaf from 'lucide-react-native/icons/leaf';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wind from 'lucide-react-native/icons/wind';
 
 import type { OpenHazard } from '@/application/use-air-confidence';
@@ -25,6 +26,8 @@ export interface AirSummaryInput {
   openHazard?: OpenHazard;
   coDetection?: CoDetection;
   canSayGood: boolean;
+  /** The displayed device is offline or unreliable. */
+  needsAttention?: boolean;
   unit: TemperatureUnit;
 }
 
@@ -39,6 +42,10 @@ interface AirSummaryView {
 
 function describeAge(key: 'updated' | 'lastReading', at: string, now: Date): string {
   return t(`air.summary.${key}`, { age: formatAge(at, now).toLowerCase() });
+}
+
+function getDeviceAction(deviceId: string): AirSummaryView['action'] {
+  return { label: t('air.summary.openDevice'), href: `/devices/${deviceId}` };
 }
 
 function describeHazard({ hazard, room, eventId }: OpenHazard): AirSummaryView {
@@ -65,7 +72,7 @@ function describeCo(
     eyebrow: describeAge('updated', at, now),
     title: t('common.hazards.co'),
     detail: t(`air.summary.co.${coBand}`, { level: formatMeasure('coPpm', coPpm, unit), room }),
-    action: { label: t('air.summary.openDevice'), href: `/devices/${deviceId}` },
+    action: getDeviceAction(deviceId),
   };
 }
 
@@ -73,43 +80,41 @@ const unratedIcons = {
   stale: Clock,
   unrated: Hourglass,
   withheld: Wind,
+  unreliable: TriangleAlert,
   checking: Hourglass,
   unreachable: CloudOff,
 };
 
 function describeUnrated(
   reason: keyof typeof unratedIcons,
-  { at }: Reading,
+  { at, deviceId }: Reading,
   now: Date,
 ): AirSummaryView {
+  const isDeviceProblem = reason === 'stale' || reason === 'unreliable';
   return {
     ...t(`air.summary.${reason}`, { returnObjects: true }),
     tone: 'neutral',
     icon: unratedIcons[reason],
     eyebrow: describeAge('lastReading', at, now),
+    action: isDeviceProblem ? getDeviceAction(deviceId) : undefined,
   };
 }
 
 function describeReading(
   reading: Reading,
-  { freshness, canSayGood }: AirSummaryInput,
+  { freshness, canSayGood, needsAttention }: AirSummaryInput,
   now: Date,
 ): AirSummaryView {
-  const { deviceId, airBand, worstMeasure, tvocBand, co2eqBand } = reading;
+  const { airBand, worstMeasure, tvocBand, co2eqBand } = reading;
 
   if (isAfter(now, reading.staleAt)) {
-    return {
-      ...describeUnrated(freshness === 'current' ? 'stale' : freshness, reading, now),
-      action:
-        freshness === 'current'
-          ? { label: t('air.summary.openDevice'), href: `/devices/${deviceId}` }
-          : undefined,
-    };
+    return describeUnrated(freshness === 'current' ? 'stale' : freshness, reading, now);
   }
   // The absence of CO alone does not make air good.
   if (!airBand || (!tvocBand && !co2eqBand)) return describeUnrated('unrated', reading, now);
   if (airBand === 'good' && !canSayGood) {
-    return describeUnrated(freshness === 'current' ? 'withheld' : freshness, reading, now);
+    const reason = needsAttention ? 'unreliable' : 'withheld';
+    return describeUnrated(freshness === 'current' ? reason : freshness, reading, now);
   }
 
   const gas = worstMeasure === 'co2eqPpm' ? worstMeasure : 'tvocPpb';

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSubscriptionQuery } from '@/application/queries/account-queries';
 import { useAirAnalysisQuery, useReportsQuery } from '@/application/queries/air-queries';
-import { useLatestReading } from '@/application/queries/device-queries';
-import { useAirConfidence } from '@/application/use-air-confidence';
 import { useNow } from '@/application/use-now';
-import { InlineFailure } from '@/components/air/inline-failure';
-import { WeekChart } from '@/components/air/measure-chart';
+import { InlineFailure } from '@/components/inline-failure';
+import { MeasureChart } from '@/components/air/measure-chart';
+import { useDeviceConfidence } from '@/components/air/use-device-confidence';
+import { useRefetchOnReading } from '@/components/air/use-refetch-on-reading';
 import { formatWeek } from '@/content/format-period';
 import { Card, IconDisc, ListRow, ListSkeleton, Section, Skeleton } from '@/design-system';
 import type { Device } from '@/models';
@@ -21,13 +20,9 @@ import { PlusTeaser } from './plus-teaser';
 function AnalysisCards({ device }: { device: Device }) {
   const { t } = useTranslation();
   const { data: analysis, error, refetch } = useAirAnalysisQuery(device.id);
-  const readingTime = useLatestReading(device)?.at;
-  const canSayGood = useAirConfidence(device.homeId).canSayGood && !error;
+  const canSayGood = useDeviceConfidence(device).canSayGood && !error;
 
-  // Thermal comfort rates the latest reading, so it must change together with the tiles.
-  useEffect(() => {
-    void refetch({ cancelRefetch: false });
-  }, [readingTime, refetch]);
+  useRefetchOnReading(device, refetch);
 
   if (!analysis) {
     if (error) return <InlineFailure title={t('air.analysisFailed')} query={{ error, refetch }} />;
@@ -83,7 +78,7 @@ export function PlusSections({ device }: { device: Device }) {
     <>
       <AnalysisCards device={device} />
       <Section title={t('measures.chart.periods.week')}>
-        <WeekChart device={device} />
+        <MeasureChart device={device} period="week" />
       </Section>
       <ReportsLink homeId={device.homeId} />
     </>

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useAirConfidence } from '@/application/use-air-confidence';
 import { useNow } from '@/application/use-now';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
+import { useDeviceConfidence } from '@/components/air/use-device-confidence';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
-import { joinDetails } from '@/content/format-text';
+import { getRoomLabel } from '@/components/room-label';
 import {
   Card,
   ChoiceRow,
@@ -34,12 +34,6 @@ interface RoomSelectorProps {
   onSelect: (deviceId: string) => void;
 }
 
-/** The room, and the name of the device too if the room has several. */
-function getRoomLabel(device: Device, devices: Device[]): string {
-  const isRoomShared = devices.some(({ id, room }) => id !== device.id && room === device.room);
-  return joinDetails(device.room, isRoomShared && device.name);
-}
-
 interface RoomChoiceProps {
   device: Device;
   title: string;
@@ -49,11 +43,11 @@ interface RoomChoiceProps {
 
 function RoomChoice({ device, ...rowProps }: RoomChoiceProps) {
   const reading = useLatestReading(device);
-  const { freshness, canSayGood } = useAirConfidence(device.homeId);
+  const { freshness, canSayGood, needsAttention } = useDeviceConfidence(device);
   const unit = useTemperatureUnit();
   const { icon, tone, title } = getRoomRating(
     device.room,
-    { reading, freshness, canSayGood, unit },
+    { reading, freshness, canSayGood, needsAttention, unit },
     useNow(),
   );
 

@@ -8,7 +8,7 @@ import Siren from 'lucide-react-native/icons/siren';
 
 import type { TestBlocker } from '@/application/self-test/test-blocker';
 import type { TestOutcome } from '@/application/self-test/test-outcome';
-import { joinDetails } from '@/content/format-text';
+import { getRoomLabel } from '@/components/room-label';
 import type { IconComponent, Tone } from '@/design-system';
 import type { Device } from '@/models';
 
@@ -52,10 +52,6 @@ export function listCheckupRows(devices: Device[], state: CheckupState): Checkup
   const { phase, testingDeviceId, outcomes } = state;
   const nextDevice = devices.find(({ id }) => id !== testingDeviceId && !outcomes[id]);
 
-  function isRoomShared(device: Device): boolean {
-    return devices.some((other) => other !== device && other.room === device.room);
-  }
-
   function describeUntested(device: Device): string {
     if (phase === 'intro') return device.name;
     if (phase !== 'running') return t('checkup.rows.untested');
@@ -72,7 +68,7 @@ export function listCheckupRows(devices: Device[], state: CheckupState): Checkup
   return devices.map((device) => ({
     device,
     isTesting: device.id === testingDeviceId,
-    title: joinDetails(device.room, phase !== 'intro' && isRoomShared(device) && device.name),
+    title: phase === 'intro' ? device.room : getRoomLabel(device, devices),
     detail: outcomes[device.id]?.message ?? describeUntested(device),
     badge: getBadge(device),
   }));

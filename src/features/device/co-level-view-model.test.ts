@@ -57,6 +57,12 @@ describe('getCoLevel', () => {
     expect(getCoLevel({ ...input, isCurrent: false }, now).tone).toBe('neutral');
   });
 
+  it('greys 0 ppm from an offline device, whatever the clock of the phone says', () => {
+    const offlineDevice = { ...device, connectionLost: true };
+
+    expect(getCoLevel({ ...input, device: offlineDevice }, now).tone).toBe('neutral');
+  });
+
   it('keeps the colour of an unconfirmed high level', () => {
     const highReading = { ...reading, coPpm: 90, coBand: 'high' as const };
 

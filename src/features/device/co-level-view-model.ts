@@ -2,13 +2,12 @@ import { isAfter } from 'date-fns/isAfter';
 import { t } from 'i18next';
 
 import { coBandTones } from '@/components/band-tones';
+import { hasProblem, isUnreliable } from '@/components/device-problems';
 import { formatMeasure } from '@/content/format-measure';
 import { joinDetails } from '@/content/format-text';
 import { formatAge, formatTime } from '@/content/format-time';
 import type { Tone } from '@/design-system';
 import type { CoPeak, Device, DeviceEvent, Reading } from '@/models';
-
-import { hasProblem, isUnreliable } from './headline-view-model';
 
 interface CoLevelInput {
   device: Device;
@@ -40,7 +39,7 @@ export function getCoLevel(
   if (!reading?.coBand) return { meaning: t('device.co.meanings.missing'), tone: 'neutral' };
 
   const { coPpm, coBand } = reading;
-  const isUnconfirmedZero = coBand === 'none' && !isCurrent;
+  const isUnconfirmedZero = coBand === 'none' && (!isCurrent || device.connectionLost);
   if (isAfter(now, reading.staleAt) || isUnconfirmedZero) {
     const age = formatAge(reading.at, now).toLowerCase();
     return { coPpm, meaning: t('device.co.meanings.old', { age }), tone: 'neutral' };

@@ -7,6 +7,7 @@ import { useLatestReading } from '@/application/queries/device-queries';
 import { useAirConfidence } from '@/application/use-air-confidence';
 import { useNow } from '@/application/use-now';
 import { LevelScale } from '@/components/air/level-scale';
+import { useRefetchOnReading } from '@/components/air/use-refetch-on-reading';
 import { getConfirmedTone } from '@/components/band-tones';
 import { formatMeasureValue, getMeasureUnit } from '@/content/format-measure';
 import { colors, pressedStyle, spacing, Text, tones } from '@/design-system';
@@ -21,7 +22,9 @@ export function CoLevel({ device, isCurrent }: { device: Device; isCurrent: bool
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const reading = useLatestReading(device);
-  const peak = useAirSummaryQuery(device.id).data?.coPeak;
+  const summaryQuery = useAirSummaryQuery(device.id);
+  useRefetchOnReading(device, summaryQuery.refetch);
+  const peak = summaryQuery.data?.coPeak;
   const alarm = useDeviceAlarms(device.id).find(({ type }) => type === 'co');
   const { coPpm, meaning, tone } = getCoLevel({ device, reading, alarm, isCurrent }, useNow());
   const scaleTone = getConfirmedTone(tone, useAirConfidence(device.homeId).canSayGood);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@/application/use-now';
 import { useRefreshServerData } from '@/application/use-refresh-server-data';
-import { DayChart } from '@/components/air/measure-chart';
+import { MeasureChart } from '@/components/air/measure-chart';
 import { MeasureTiles } from '@/components/air/measure-tiles';
 import type { RoutedDevice } from '@/components/device-route';
 import { SilenceControl } from '@/components/silence-control';
@@ -11,16 +11,18 @@ import { Card, Section } from '@/design-system';
 import { AlarmPanel } from './alarm-panel';
 import { listAlarmViews } from './alarm-view-model';
 import { CoLevel } from './co-level';
+import { CoPeakWarning } from './co-peak-warning';
 import { DeviceFacts } from './device-facts';
 import { DeviceFrame } from './device-frame';
 import { DeviceHealth } from './device-health';
 import { CoHero, VerdictHero } from './device-hero';
-import { OtherDeviceAlarm } from './other-device-alarm';
-import { OwnerActions, useOwnerMenu } from './owner-actions';
+import { OtherDeviceHazard } from './other-device-hazard';
+import { OwnerActions } from './owner-actions';
 import { ProblemCard } from './problem-card';
 import { RecentAlerts } from './recent-alerts';
 import { TestControl } from './test-control';
 import { useDeviceAlarms } from './use-device-alarms';
+import { useOwnerMenu } from './use-owner-menu';
 
 /** The detail of every paired device that detects hazards. Its capabilities select the parts. */
 export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
@@ -35,6 +37,7 @@ export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
   const hasAlarm = alarmViews.length > 0;
   const hasCoHero = !hasAlarm && hazards.every((hazard) => hazard === 'co');
   const Hero = hasCoHero ? CoHero : VerdictHero;
+  const dayChart = <MeasureChart device={device} period="day" />;
   const testControl = <TestControl device={device} />;
 
   return (
@@ -53,8 +56,9 @@ export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
       {alarmViews.map((alarm) => (
         <AlarmPanel key={alarm.hazard} alarm={alarm} model={device.model} />
       ))}
-      <OtherDeviceAlarm device={device} />
+      <OtherDeviceHazard device={device} />
       {!hasAlarm && <Hero device={device} freshness={freshness} />}
+      <CoPeakWarning device={device} />
       {device.problems.map((problem) => (
         <ProblemCard
           key={problem.eventId ?? problem.kind}
@@ -69,14 +73,10 @@ export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
         </Card>
       )}
       <MeasureTiles device={device} />
-      {monitorsAir && <DayChart device={device} />}
+      {monitorsAir && dayChart}
       <DeviceHealth device={device} />
       {soundingAlarm && testControl}
-      {!monitorsAir && (
-        <Section title={t('device.readings')}>
-          <DayChart device={device} />
-        </Section>
-      )}
+      {!monitorsAir && <Section title={t('device.readings')}>{dayChart}</Section>}
       <RecentAlerts device={device} />
       <DeviceFacts device={device} />
       {isOwner && (

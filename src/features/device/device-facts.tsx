@@ -1,26 +1,10 @@
 import Cpu from 'lucide-react-native/icons/cpu';
 import Package from 'lucide-react-native/icons/package';
-import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import { useReadingExport } from '@/application/use-csv-export';
+import { ExportReadingsRow } from '@/components/air/export-readings-row';
 import { List, ListRow, Section } from '@/design-system';
 import type { Device } from '@/models';
-
-function ExportRow({ deviceId }: { deviceId: string }) {
-  const { t } = useTranslation();
-  const { mutate: exportReadings, isPending } = useReadingExport(deviceId);
-
-  return (
-    <ListRow
-      icon={Share}
-      title={t('device.exportReadings.title')}
-      subtitle={t(isPending ? 'device.exportReadings.busy' : 'device.exportReadings.subtitle')}
-      disabled={isPending}
-      onPress={exportReadings}
-    />
-  );
-}
 
 export function DeviceFacts({ device }: { device: Device }) {
   const { t } = useTranslation();
@@ -39,7 +23,7 @@ export function DeviceFacts({ device }: { device: Device }) {
           title={t('device.about.firmware')}
           value={firmware ?? t('device.health.unknown')}
         />
-        {capabilities.measures.length > 0 && <ExportRow deviceId={id} />}
+        {capabilities.measures.length > 0 && <ExportReadingsRow deviceId={id} />}
       </List>
     </Section>
   );

@@ -6,8 +6,8 @@ import { Screen } from '@/components/screen';
 import { IconButton, spacing, Text, type ScreenBodyProps } from '@/design-system';
 import type { Device } from '@/models';
 
-import type { OwnerMenuProps } from './owner-actions';
 import { OwnerSheet } from './owner-sheet';
+import type { OwnerMenu } from './use-owner-menu';
 
 const MAX_HEADING_LENGTH = 20;
 // The header does not scroll, so larger text would leave little room for the content.
@@ -16,7 +16,7 @@ const MAX_TITLE_FONT_SCALE = 1.3;
 interface DeviceFrameProps extends ScreenBodyProps {
   device: Device;
   /** Absent for a member. */
-  menu?: OwnerMenuProps['menu'];
+  menu?: OwnerMenu;
 }
 
 /** A screen titled with the room and name of `device`, with the owner's menu. */

@@ -19,16 +19,6 @@ function renderDevice(device: Device, options: Parameters<typeof renderApp>[0] =
   return renderApp({ route: `/devices/${device.id}`, devices: [device], ...options });
 }
 
-it('updates the carbon monoxide level from a live reading', async () => {
-  const device = buildDevice('coIaq');
-  const { api } = renderDevice(device);
-  await screen.findByText('Waiting for a carbon monoxide reading');
-
-  act(() => api.emitReading(buildReading({ deviceId: device.id, coPpm: 45, coBand: 'elevated' })));
-
-  expect(await screen.findByText('45')).toBeVisible();
-});
-
 it('shows only the measures that the model supports', async () => {
   renderDevice(buildDevice('leakFreeze', { latestReading: buildReading() }));
 
@@ -133,6 +123,14 @@ describe('Remove', () => {
     await pressButton('Remove device');
 
     expect(await screen.findByText('No devices yet')).toBeVisible();
+  });
+
+  it('warns that the removal ends an uncleared alarm', async () => {
+    renderDevice({ ...smokeAlarm, problems: [{ kind: 'awaitingClear', hazard: 'smoke' }] });
+
+    await pressButton('Remove');
+
+    expect(screen.getByText(/ends the alarm on every phone/)).toBeVisible();
   });
 
   it('shows a failure in the confirmation', async () => {

@@ -13,7 +13,7 @@ it.each([
 
 it.each([
   ['awaitingClear', 'Not clear yet'],
-  ['coElevated', 'Some carbon monoxide'],
+  ['coElevated', 'Carbon monoxide detected'],
   ['fault', 'May not protect you'],
   ['testFailed', 'May not protect you'],
   ['testNotConfirmed', 'May not protect you'],
@@ -35,7 +35,7 @@ it('rules out no hazard on cached data', () => {
 it('does not rule out carbon monoxide at 1 ppm', () => {
   const reading = buildReading({ coPpm: 1, coBand: 'low' });
 
-  expect(getHeadline(smokeAlarm, reading, 'current')).toBe('Some carbon monoxide');
+  expect(getHeadline(smokeAlarm, reading, 'current')).toBe('Carbon monoxide detected');
 });
 
 it('joins the status and the age of the last check-in', () => {

@@ -1,19 +1,11 @@
 import { t } from 'i18next';
 
 import type { Freshness } from '@/application/use-freshness';
+import { hasProblem, isUnreliable } from '@/components/device-problems';
 import { getDeviceStatus } from '@/components/device-status';
 import { joinDetails } from '@/content/format-text';
 import { formatAge, formatTimeOrDate } from '@/content/format-time';
-import type { Device, ProblemKind, Reading } from '@/models';
-
-export function hasProblem(device: Device, ...kinds: ProblemKind[]): boolean {
-  return device.problems.some(({ kind }) => kinds.includes(kind));
-}
-
-/** Whether the absence of an alarm from this device proves nothing. */
-export function isUnreliable(device: Device): boolean {
-  return hasProblem(device, 'fault', 'testFailed', 'testNotConfirmed', 'endOfLife');
-}
+import type { Device, Reading } from '@/models';
 
 /** The verdict for a device that is not alarming. It rules hazards out only on current data. */
 export function getHeadline(

@@ -30,6 +30,12 @@ it.each([
   expect(getValues(buildDevice('smokeCo', { batteryPct })).Battery).toBe(expected);
 });
 
+it('marks the power source of a disconnected device as old', () => {
+  const device = buildDevice('coIaq', { onMainsPower: true, connectionLost: true });
+
+  expect(listHealthRows(device, now)[0]?.subtitle).toBe('At its last check-in');
+});
+
 it('hides the last signal strength of a disconnected device', () => {
   expect(getValues(buildDevice('smokeCo', { connectionLost: true })).Signal).toBe('No connection');
 });

@@ -14,12 +14,11 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { hasProblem } from '@/components/device-problems';
 import { joinDetails } from '@/content/format-text';
 import { formatTimeOrDate } from '@/content/format-time';
 import type { IconComponent, Tone } from '@/design-system';
 import type { Device } from '@/models';
-
-import { hasProblem } from './headline-view-model';
 
 const MAX_DAY_COUNT_SHOWN = 60;
 
@@ -69,8 +68,14 @@ function getLastTestRow({ lastTest }: Device, now: Date): HealthRow {
 }
 
 export function listHealthRows(device: Device, now: Date): HealthRow[] {
-  const rows = [getBatteryRow(device), getSignalRow(device), getLastTestRow(device, now)];
-  return device.capabilities.mainsPowered ? [getPowerRow(device), ...rows] : rows;
+  // A device often stops reporting because it lost power, so its last values can be wrong.
+  const subtitle = device.connectionLost ? t('device.health.lastKnown') : undefined;
+  const rows = [
+    { ...getBatteryRow(device), subtitle },
+    getSignalRow(device),
+    getLastTestRow(device, now),
+  ];
+  return device.capabilities.mainsPowered ? [{ ...getPowerRow(device), subtitle }, ...rows] : rows;
 }
 
 /** "8 years, 2 months left" or "30 days left" */

@@ -2,34 +2,14 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { List, ListRow } from '@/design-system';
 import type { Device } from '@/models';
 
-/** The state of the owner's sheet. `page` outlives `isOpen`, so the sheet fades out unchanged. */
-export function useOwnerMenu() {
-  const [page, setPage] = useState<'actions' | 'removal'>('actions');
-  const [isOpen, setIsOpen] = useState(false);
+import type { OwnerMenu } from './use-owner-menu';
 
-  return {
-    page,
-    isOpen,
-    openPage: (newPage: typeof page) => {
-      setPage(newPage);
-      setIsOpen(true);
-    },
-    closeMenu: () => setIsOpen(false),
-  };
-}
-
-export interface OwnerMenuProps {
-  device: Device;
-  menu: ReturnType<typeof useOwnerMenu>;
-}
-
-export function OwnerActions({ device, menu }: OwnerMenuProps) {
+export function OwnerActions({ device, menu }: { device: Device; menu: OwnerMenu }) {
   const { t } = useTranslation();
 
   function openScreen(name: 'rename' | 'wifi') {

@@ -1,13 +1,16 @@
+import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/application/error-message';
-import { Button, FieldError, Sheet, Text } from '@/design-system';
+import { Banner, Button, FieldError, Sheet, Text } from '@/design-system';
+import type { Device } from '@/models';
 
-import { OwnerActions, type OwnerMenuProps } from './owner-actions';
+import { OwnerActions } from './owner-actions';
 import { useDeviceRemoval } from './use-device-removal';
+import type { OwnerMenu } from './use-owner-menu';
 
 /** The removal is confirmed in the same sheet, because iOS presents one modal at a time. */
-export function OwnerSheet({ device, menu }: OwnerMenuProps) {
+export function OwnerSheet({ device, menu }: { device: Device; menu: OwnerMenu }) {
   const { t } = useTranslation();
   const { removeDevice, isRemoving, isRemoved, error, clearError } = useDeviceRemoval(device);
   const subject = device.state === 'retired' ? 'camera' : 'alarm';
@@ -28,6 +31,13 @@ export function OwnerSheet({ device, menu }: OwnerMenuProps) {
         <OwnerActions device={device} menu={menu} />
       ) : (
         <>
+          {device.problems.some(({ hazard }) => hazard) && (
+            <Banner
+              {...t('device.removal.openHazard', { returnObjects: true })}
+              tone="danger"
+              icon={Siren}
+            />
+          )}
           <Text>{t(`device.removal.${subject}`, { name: device.name })}</Text>
           {error && <FieldError message={getErrorMessage(error)} />}
           <Button

@@ -7,10 +7,10 @@ import { useAirConfidence } from '@/application/use-air-confidence';
 import { useFeedback } from '@/application/use-feedback';
 import { NumberedSteps } from '@/components/numbered-steps';
 import { getAlarmHref, problemAppearances } from '@/components/problem-appearance';
-import { formatDate } from '@/content/format-time';
 import { Banner, Button, colors, spacing } from '@/design-system';
 import type { Device, Problem } from '@/models';
-import { isHazard } from '@/models/hazard';
+
+import { getProblemView } from './problem-view-model';
 
 interface ProblemCardProps {
   device: Device;
@@ -46,29 +46,18 @@ function useProblemAction({ device, problem, isOwner }: ProblemCardProps) {
 
 /** A problem that is not an alarm, with what to do about it. */
 export function ProblemCard(props: ProblemCardProps) {
-  const { t } = useTranslation();
+  const { device, problem } = props;
   const action = useProblemAction(props);
-  const { kind } = props.problem;
-  const { homeId, replaceBy } = props.device;
-  const openHazard = useAirConfidence(homeId).openHazard?.hazard;
-  if (isHazard(kind) || kind === 'noWorkingAlarm') return null;
+  const view = getProblemView(device, problem, useAirConfidence(device.homeId));
+  if (!view) return null;
 
-  // Steps such as opening windows or checking an outlet would keep a person inside.
-  const mustEvacuate = openHazard === 'smoke' || openHazard === 'co';
-
+  const { steps, ...banner } = view;
   return (
     <View>
-      <Banner
-        tone="warning"
-        icon={problemAppearances[kind].icon}
-        title={t(`device.problems.${kind}.title`)}
-        message={t(`device.problems.${kind}.message`, {
-          replaceBy: replaceBy ? formatDate(replaceBy) : '',
-        })}
-      />
-      {(!mustEvacuate || kind === 'awaitingClear') && (
+      <Banner {...banner} icon={problemAppearances[problem.kind].icon} />
+      {steps.length > 0 && (
         <View style={styles.advice}>
-          <NumberedSteps steps={t(`device.problems.${kind}.steps`, { returnObjects: true })} />
+          <NumberedSteps steps={steps} />
           {action && <Button {...action} variant="secondary" size="compact" />}
         </View>
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventsQuery } from '@/application/queries/event-queries';
 import { useNow } from '@/application/use-now';
-import { InlineFailure } from '@/components/air/inline-failure';
+import { InlineFailure } from '@/components/inline-failure';
 import { EventRow } from '@/components/event-row';
 import { IconDisc, List, ListRow, ListSkeleton, Section } from '@/design-system';
 import type { Device, DeviceEvent } from '@/models';

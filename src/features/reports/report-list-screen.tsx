@@ -1,35 +1,19 @@
 import { router } from 'expo-router';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCurrentHome } from '@/application/current-home';
 import { useReportsQuery } from '@/application/queries/air-queries';
 import { useNow } from '@/application/use-now';
-import { InlineFailure } from '@/components/air/inline-failure';
 import { bandTones } from '@/components/band-tones';
-import { QueryContent } from '@/components/query-content';
+import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { formatWeek } from '@/content/format-period';
-import {
-  Badge,
-  Button,
-  contentColumnStyle,
-  Divider,
-  EmptyState,
-  IconHalo,
-  ListRow,
-  ListSkeleton,
-  spacing,
-  usePullToRefresh,
-} from '@/design-system';
+import { Badge, Button, EmptyState, IconHalo, ListRow, ListSkeleton } from '@/design-system';
 import type { WeeklyReport } from '@/models';
 
 import { ComfortThumbnail } from './comfort-bars';
 import { SubscriptionGate } from './subscription-gate';
-
-const skeleton = <ListSkeleton rowCount={5} />;
 
 function ReportRow({ report, now }: { report: WeeklyReport; now: Date }) {
   const { t } = useTranslation();
@@ -68,42 +52,15 @@ function NoReports() {
 function ReportList() {
   const { t } = useTranslation();
   const query = useReportsQuery(useCurrentHome().id);
-  const refreshProps = usePullToRefresh(query.refetch);
-  const { bottom } = useSafeAreaInsets();
   const now = useNow();
-  const { error, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
 
   return (
-    <FlatList
-      data={query.data}
-      keyExtractor={({ weekStart }) => weekStart}
-      renderItem={({ item }) => (
-        <>
-          <ReportRow report={item} now={now} />
-          <Divider isInset />
-        </>
-      )}
-      ListEmptyComponent={
-        <QueryContent query={query} skeleton={skeleton}>
-          {() => <NoReports />}
-        </QueryContent>
-      }
-      ListFooterComponent={
-        <>
-          {query.isFetchingNextPage && <ListSkeleton rowCount={1} />}
-          {isFetchNextPageError && (
-            <InlineFailure
-              title={t('reports.olderFailed')}
-              query={{ error, refetch: fetchNextPage }}
-            />
-          )}
-        </>
-      }
-      onEndReached={() => {
-        if (hasNextPage && !isFetching && !isFetchNextPageError) void fetchNextPage();
-      }}
-      refreshControl={<RefreshControl {...refreshProps} />}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+    <PagedList
+      query={query}
+      getKey={({ weekStart }) => weekStart}
+      renderRow={(report) => <ReportRow report={report} now={now} />}
+      emptyState={<NoReports />}
+      pageFailureTitle={t('reports.olderFailed')}
     />
   );
 }
@@ -112,14 +69,10 @@ export function ReportListScreen() {
   const { t } = useTranslation();
 
   return (
-    <SubscriptionGate title={t('reports.listTitle')} skeleton={skeleton}>
+    <SubscriptionGate title={t('reports.listTitle')} skeleton={<ListSkeleton rowCount={4} />}>
       <Screen title={t('reports.listTitle')} isScrollable={false}>
         <ReportList />
       </Screen>
     </SubscriptionGate>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { ...contentColumnStyle, flexGrow: 1, paddingHorizontal: spacing.lg },
-});
