@@ -35,7 +35,17 @@ export const checkup = {
     resume: 'Continue checkup',
     notRecorded: 'This checkup wasn’t recorded',
   },
-  rows: { upNext: 'Up next', queued: 'Waiting', untested: 'Not tested' },
+  rows: {
+    upNext: 'Up next',
+    queued: 'Waiting',
+    untested: 'Not tested',
+    passedWithProblem: {
+      fault: 'It passed, but reports a fault. Clean it and cut its power for 10 seconds.',
+      endOfLife: 'It passed, but it’s too old to rely on. Replace it now.',
+      powerLost: 'It passed, but it’s on its backup battery. Check its outlet.',
+      lowBattery: 'It passed, but needs a new battery today.',
+    },
+  },
   badges: {
     testing: 'Testing',
     passed: 'Passed',

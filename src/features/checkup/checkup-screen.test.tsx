@@ -89,6 +89,27 @@ it('gives a next step for each failure', async () => {
   expect(screen.getByText(/It’s offline. Check your Wi-Fi/)).toBeVisible();
 });
 
+it('does not call a device past its date fine because it passed', async () => {
+  const oldAlarm = buildDevice('smokeCo', { problems: [{ kind: 'endOfLife' }] });
+  const { api } = renderApp({ ...options, devices: [oldAlarm] });
+  await pressButton('Start checkup');
+
+  await answerTest(api);
+
+  expect(screen.getByText('1 needs attention')).toBeVisible();
+  expect(screen.getByText(/Replace it now/)).toBeVisible();
+});
+
+it('records nothing when the server refuses a test', async () => {
+  const api = await startCheckup();
+  await answerTest(api);
+
+  await answerTest(api, 'away');
+
+  expect(screen.getByText('Checkup stopped')).toBeVisible();
+  expect(api.listRequests(RECORD_CHECKUP)).toEqual([]);
+});
+
 it('retests only the devices that did not pass', async () => {
   const api = await startCheckup();
   await answerTest(api);

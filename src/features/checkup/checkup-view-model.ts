@@ -8,6 +8,7 @@ import Siren from 'lucide-react-native/icons/siren';
 
 import type { TestBlocker } from '@/application/self-test/test-blocker';
 import type { TestOutcome } from '@/application/self-test/test-outcome';
+import { hasProblem } from '@/components/device-problems';
 import { getRoomLabel } from '@/components/room-label';
 import type { IconComponent, Tone } from '@/design-system';
 import type { Device } from '@/models';
@@ -35,6 +36,14 @@ export function listUnpassedDevices(devices: Device[], { outcomes }: CheckupStat
   return devices.filter(({ id }) => outcomes[id]?.kind !== 'passed');
 }
 
+/** A passed test does not disprove these, so a checkup reports them too. */
+const persistentProblemKinds = ['fault', 'endOfLife', 'powerLost', 'lowBattery'] as const;
+
+function findProblemAfterPass(device: Device, { outcomes }: CheckupState) {
+  if (outcomes[device.id]?.kind !== 'passed') return undefined;
+  return persistentProblemKinds.find((kind) => hasProblem(device, kind));
+}
+
 /** An alarm on any device blocks a checkup. Another blocker does if it leaves nothing to test. */
 export function getCheckupBlocker(
   devices: Device[],
@@ -58,10 +67,24 @@ export function listCheckupRows(devices: Device[], state: CheckupState): Checkup
     return t(device === nextDevice ? 'checkup.rows.upNext' : 'checkup.rows.queued');
   }
 
-  function getBadge({ id, connectionLost }: Device): CheckupRow['badge'] {
-    const outcome = outcomes[id];
+  function describeResult(device: Device): Pick<CheckupRow, 'detail' | 'badge'> {
+    const outcome = outcomes[device.id];
+    const problemKind = findProblemAfterPass(device, state);
+    if (problemKind) {
+      return {
+        detail: t(`checkup.rows.passedWithProblem.${problemKind}`),
+        badge: { label: t(`deviceStatus.problems.${problemKind}`), tone: 'warning' },
+      };
+    }
+    if (outcome) {
+      const { kind, tone, message } = outcome;
+      return { detail: message, badge: { label: t(`checkup.badges.${kind}`), tone } };
+    }
+    return { detail: describeUntested(device), badge: getUntestedBadge(device) };
+  }
+
+  function getUntestedBadge({ id, connectionLost }: Device): CheckupRow['badge'] {
     if (id === testingDeviceId) return { label: t('checkup.badges.testing'), tone: 'info' };
-    if (outcome) return { label: t(`checkup.badges.${outcome.kind}`), tone: outcome.tone };
     return connectionLost ? { label: t('checkup.badges.offline'), tone: 'warning' } : undefined;
   }
 
@@ -69,8 +92,7 @@ export function listCheckupRows(devices: Device[], state: CheckupState): Checkup
     device,
     isTesting: device.id === testingDeviceId,
     title: phase === 'intro' ? device.room : getRoomLabel(device, devices),
-    detail: outcomes[device.id]?.message ?? describeUntested(device),
-    badge: getBadge(device),
+    ...describeResult(device),
   }));
 }
 
@@ -83,6 +105,8 @@ interface CheckupHeader {
 export function getCheckupHeader(devices: Device[], state: CheckupState): CheckupHeader {
   const total = devices.length;
   const unpassedCount = listUnpassedDevices(devices, state).length;
+  const attentionCount =
+    unpassedCount + devices.filter((device) => findProblemAfterPass(device, state)).length;
 
   switch (state.phase) {
     case 'intro':
@@ -104,12 +128,12 @@ export function getCheckupHeader(devices: Device[], state: CheckupState): Checku
     case 'interrupted':
       return { icon: Siren, ...t('checkup.summary.alarm', { returnObjects: true }) };
     case 'finished':
-      if (unpassedCount === 0) {
+      if (attentionCount === 0) {
         return { icon: Check, ...t('checkup.summary.passed', { returnObjects: true }) };
       }
       return {
         icon: ShieldAlert,
-        title: t('checkup.summary.failed.title', { count: unpassedCount }),
+        title: t('checkup.summary.failed.title', { count: attentionCount }),
         message: t('checkup.summary.failed.message', { passedCount: total - unpassedCount, total }),
       };
   }

@@ -49,7 +49,9 @@ export function useCheckupController(devices: Device[]) {
       if (outcome.kind === 'interrupted' || hasOpenAlarm()) {
         return setState({ phase: 'interrupted', outcomes });
       }
-      if (signal.aborted && id !== unpassedDevices.at(-1)?.id) {
+      const wasStopped = signal.aborted && id !== unpassedDevices.at(-1)?.id;
+      // A refusal, such as `away`, leaves a device untested, so the checkup must not be recorded.
+      if (wasStopped || outcome.kind === 'refused') {
         return setState({ phase: 'stopped', outcomes });
       }
     }
