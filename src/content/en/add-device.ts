@@ -6,6 +6,10 @@ export const addDevice = {
   progress: 'Step {{number}} of {{total}} · {{name}}',
   steps: { identity: 'Scan', wifi: 'Wi-Fi', name: 'Room', connection: 'Connect' },
   serialLabel: 'Serial {{serial}}',
+  ownerOnly: {
+    title: 'Only the owner adds devices',
+    message: 'Ask the owner of {{home}} to add it. Its alarms will then reach your phone too.',
+  },
   scan: {
     title: 'Scan the QR code',
     message: 'It’s on the back of the device.',
@@ -86,7 +90,11 @@ export const addDevice = {
       leakFreeze: 'Best on the floor, by a water heater, washer or sink.',
       camera: '$t(errors.deviceRetired)',
     },
-    powerOn: 'Plug it in or pull its battery tab, and wait for the light to blink blue.',
+    home: 'Adding to {{home}}',
+    powerOn: {
+      mains: 'Plug it in, and wait for its light to blink blue.',
+      battery: 'Pull its battery tab, and wait for its light to blink blue.',
+    },
   },
   connection: {
     title: 'Connecting…',

@@ -143,8 +143,8 @@ describe('Wi-Fi step', () => {
   });
 });
 
-it('redirects a member to the Dashboard', async () => {
+it('tells a member that the owner adds devices', async () => {
   renderApp({ route, homes: [{ ...defaultHome, role: 'member' }] });
 
-  expect(await screen.findByText('No devices yet')).toBeVisible();
+  expect(await screen.findByText(/Ask the owner of Maple Street/)).toBeVisible();
 });

@@ -1,8 +1,11 @@
-import { Redirect } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrentHome } from '@/application/current-home';
+import { closeScreen } from '@/application/navigation';
 import { ConfirmDialog } from '@/components/confirm-dialog';
+import { Screen } from '@/components/screen';
+import { Button, EmptyState, IconHalo } from '@/design-system';
 
 import { ConnectionStep } from './connection-step';
 import { NameStep } from './name-step';
@@ -93,6 +96,24 @@ function AddDeviceFlow() {
   );
 }
 
+/** A member gets here by scanning a device's QR code with the phone's camera app. */
+function OwnerOnlyNotice({ homeName }: { homeName: string }) {
+  const { t } = useTranslation();
+
+  return (
+    <Screen exit="close" title={t('addDevice.title')}>
+      <EmptyState
+        picture={<IconHalo icon={Lock} tone="neutral" />}
+        title={t('addDevice.ownerOnly.title')}
+        message={t('addDevice.ownerOnly.message', { home: homeName })}
+      >
+        <Button variant="secondary" label={t('common.done')} onPress={closeScreen} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
 export function AddDeviceScreen() {
-  return useCurrentHome().role === 'owner' ? <AddDeviceFlow /> : <Redirect href="/" />;
+  const { role, name } = useCurrentHome();
+  return role === 'owner' ? <AddDeviceFlow /> : <OwnerOnlyNotice homeName={name} />;
 }

@@ -1,3 +1,4 @@
+import House from 'lucide-react-native/icons/house';
 import Power from 'lucide-react-native/icons/power';
 import { useTranslation } from 'react-i18next';
 
@@ -19,10 +20,11 @@ interface NameStepProps {
 export function NameStep({ flow, form, model, onSubmit }: NameStepProps) {
   const { t } = useTranslation();
   const home = useCurrentHome();
+  const powerSource = model === 'coIaq' ? 'mains' : 'battery';
 
   const footer = (
     <>
-      <Note icon={Power} text={t('addDevice.name.powerOn')} />
+      <Note icon={Power} text={t(`addDevice.name.powerOn.${powerSource}`)} />
       <Button label={t('addDevice.name.connect')} onPress={onSubmit} />
     </>
   );
@@ -33,6 +35,7 @@ export function NameStep({ flow, form, model, onSubmit }: NameStepProps) {
         title={t('addDevice.name.title')}
         message={t(`addDevice.name.placement.${model}`)}
       />
+      <Note icon={House} text={t('addDevice.name.home', { home: home.name })} />
       <DeviceNameFields form={form} homeId={home.id} onSubmit={onSubmit} />
     </StepScreen>
   );
