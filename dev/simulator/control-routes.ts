@@ -1,3 +1,4 @@
+import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import { Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
@@ -20,6 +21,14 @@ function describeUnpairedDevice({ identity }: SimulatedDevice) {
   return { ...identity, qrText: formatQrText(identity) };
 }
 export type UnpairedDevice = ReturnType<typeof describeUnpairedDevice>;
+
+/** Makes `device` offline without advancing the clock, which the phone's clock would not follow. */
+async function backdateOutage({ settings, identity }: SimulatedDevice, lastSeenAt: Date) {
+  settings.isConnected = false;
+  await devServer.replaceReadings(identity, { hourCount: 1, endsAt: lastSeenAt });
+  await devServer.setDeviceFacts(identity, { lastSeenAt });
+  await devServer.runJob('offline');
+}
 
 /** The API of the control page and of tests. A route answers after the server has answered. */
 export function createControlRoutes(registry: DeviceRegistry, clock: Clock) {
@@ -63,6 +72,10 @@ export function createControlRoutes(registry: DeviceRegistry, clock: Clock) {
       // The normal readings that were sent during the same minutes would interrupt the episode.
       await devServer.deleteReadings(device.identity, subMinutes(clock.getTime(), EPISODE_MINUTES));
       await device.sendEpisode(episode);
+      return body(null, 204);
+    })
+    .post('/devices/:serial/outage', async ({ req, body }) => {
+      await backdateOutage(getDevice(req.param('serial')), subHours(clock.getTime(), 1));
       return body(null, 204);
     })
     .post('/clock/advance', async ({ req, body }) => {

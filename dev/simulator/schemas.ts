@@ -31,7 +31,7 @@ export const settingsUpdateSchema = settingsSchema.partial();
 export const hazardSchema = z.enum(hazardValues);
 export const hazardLevelSchema = z.strictObject({ coPpm: z.number().optional() });
 
-export const episodeSchema = z.enum(['poorAir', 'elevatedCo']);
+export const episodeSchema = z.enum(['poorAir', 'elevatedCo', 'normalAir']);
 export type Episode = z.infer<typeof episodeSchema>;
 
 export const identitySchema = z.object({

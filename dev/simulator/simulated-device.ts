@@ -10,11 +10,13 @@ import type { DeviceSettings, Episode } from './schemas';
 import { driftMeasurements } from './sensors';
 
 const FIRMWARE_VERSION = '2.4.1';
+const FREEZE_ALARM_TEMP_C = 2;
 export const EPISODE_MINUTES = 10;
 
 const measurementsByEpisode: Record<Episode, Measurements> = {
   poorAir: { tvocPpb: 920, co2eqPpm: 1480 },
   elevatedCo: { coPpm: 45 },
+  normalAir: {},
 };
 const refusalReasonByCommand = { silence: 'denseSmoke', test: 'sirenFault' };
 
@@ -47,10 +49,10 @@ export class SimulatedDevice {
 
   getMeasurements(): Measurements {
     const measurements = { ...this.sensorMeasurements, ...this.settings.fixedMeasurements };
-    // During a CO alarm, a reading must not contradict the level of the alarm.
-    return this.activeHazards.has('co')
-      ? { ...measurements, coPpm: this.coAlarmPpm }
-      : measurements;
+    // A reading must not contradict an active alarm.
+    if (this.activeHazards.has('co')) measurements.coPpm = this.coAlarmPpm;
+    if (this.activeHazards.has('freeze')) measurements.tempC = FREEZE_ALARM_TEMP_C;
+    return measurements;
   }
 
   async checkIn(pairingToken?: string) {
@@ -81,6 +83,7 @@ export class SimulatedDevice {
     this.activeHazards.add(hazard);
     if (hazard === 'co') this.coAlarmPpm = coPpm;
     await this.sendAlarm(hazard);
+    await this.sendReading();
   }
 
   async clearHazard(hazard: Hazard) {
@@ -95,7 +98,7 @@ export class SimulatedDevice {
 
   /** Sends back-dated readings, one per minute, and then stays at their level. */
   async sendEpisode(episode: Episode) {
-    Object.assign(this.settings.fixedMeasurements, measurementsByEpisode[episode]);
+    this.settings.fixedMeasurements = measurementsByEpisode[episode];
     const now = this.getTime();
     for (let minutesAgo = EPISODE_MINUTES; minutesAgo >= 0; minutesAgo--) {
       await this.sendReading(subMinutes(now, minutesAgo));

@@ -49,6 +49,18 @@ test.describe('the simulator', () => {
     });
   }
 
+  test('ends a warning from the control page', async ({ page, home }) => {
+    const device = await home.pairDevice('coIaq');
+    await device.sendEpisode('elevatedCo');
+    await page.goto(urls.simulator);
+    const card = page.getByRole('article', { name: device.serial });
+
+    await card.getByText('Readings').click();
+    await card.getByRole('button', { name: '10 min of normal air' }).click();
+
+    await expect.poll(() => device.getLatestEvent('coElevated')).toHaveProperty('endedAt');
+  });
+
   test('reconnects a device that was offline', async ({ home }) => {
     const device = await home.pairDevice('smokeCo');
     await device.takeOffline();

@@ -61,7 +61,7 @@ export function renderPairedDeviceCard(device: SimulatedDevice, { name, room }: 
 }
 
 function renderStatus({ settings, activeHazards }: SimulatedDevice) {
-  if (!settings.isConnected) return renderBadge('Silent', 'neutral');
+  if (!settings.isConnected) return renderBadge('Disconnected', 'neutral');
   return activeHazards.size > 0 ? renderBadge('Alarming', 'danger') : renderBadge('Online', 'good');
 }
 
@@ -95,14 +95,15 @@ function renderReadingControls(device: SimulatedDevice) {
     renderButton(
       `${EPISODE_MINUTES} min of ${label}`,
       { method: 'POST', url: `${getDeviceUrl(device)}/episodes/${episode}` },
-      'warning',
+      episode === 'normalAir' ? 'good' : 'warning',
     );
   const request = createSettingsRequest(device);
   return html`${renderForm(fields, { label: 'Hold values', request, bodyKey: 'fixedMeasurements' })}
     <div class="row">
       ${'tvocPpb' in baseline && renderEpisodeButton('poorAir', 'poor air')}
       ${'coPpm' in baseline && renderEpisodeButton('elevatedCo', 'elevated CO')}
-      ${renderButton('Back to normal', createSettingsRequest(device, { fixedMeasurements: {} }))}
+      ${'coPpm' in baseline && renderEpisodeButton('normalAir', 'normal air')}
+      ${renderButton('Release values', createSettingsRequest(device, { fixedMeasurements: {} }))}
     </div>`;
 }
 
@@ -123,7 +124,8 @@ function renderHealthControls(device: SimulatedDevice) {
   return html`${renderForm(fields, { label: 'Set', request: createSettingsRequest(device) })}
     <div class="row">
       ${renderToggle(hasFault ? 'Clear fault' : 'Report fault', { faults: hasFault ? [] : ['sensor'] })}
-      ${renderToggle(isConnected ? 'Go silent' : 'Reconnect', { isConnected: !isConnected })}
+      ${renderToggle(isConnected ? 'Disconnect' : 'Reconnect', { isConnected: !isConnected })}
+      ${renderButton('Offline for 1 hour', { method: 'POST', url: `${getDeviceUrl(device)}/outage` })}
       ${
         device.hardware.isMainsPowered &&
         renderToggle(onMainsPower ? 'Unplug' : 'Plug in', { onMainsPower: !onMainsPower })
