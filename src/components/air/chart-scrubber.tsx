@@ -13,10 +13,11 @@ import { describePeriod, describePoint, summarizeChart, type ChartInput } from '
 // Short, so that scrubbing starts before iOS recognises a swipe back from the screen's content.
 const SCRUB_ACTIVATION_DISTANCE = 5;
 const SCROLL_ACTIVATION_DISTANCE = 8;
+const LONG_PRESS_DURATION_MS = 300;
 const SCREEN_READER_STEP_COUNT = 24;
 const CURSOR_SIZE = 12;
 
-/** A tap or a horizontal drag. A vertical drag is left to the scroll view. */
+/** A tap, a long press or a horizontal drag. A vertical drag is left to the scroll view. */
 function createScrubGesture(onScrub: (event: { x: number }) => void) {
   const pan = Gesture.Pan()
     .activeOffsetX([-SCRUB_ACTIVATION_DISTANCE, SCRUB_ACTIVATION_DISTANCE])
@@ -25,7 +26,13 @@ function createScrubGesture(onScrub: (event: { x: number }) => void) {
     .hitSlop({ left: -plotInsets.left })
     .runOnJS(true)
     .onUpdate(onScrub);
-  return Gesture.Race(pan, Gesture.Tap().runOnJS(true).onStart(onScrub));
+  const longPress = Gesture.Pan()
+    .activateAfterLongPress(LONG_PRESS_DURATION_MS)
+    .runOnJS(true)
+    .onStart(onScrub)
+    .onUpdate(onScrub);
+  const tap = Gesture.Tap().maxDistance(SCROLL_ACTIVATION_DISTANCE).runOnJS(true).onStart(onScrub);
+  return Gesture.Race(pan, longPress, tap);
 }
 
 interface ChartScrubberProps {
