@@ -90,6 +90,12 @@ export function applyEvent(queryClient: QueryClient, event: DeviceEvent): void {
   restartQueries(queryClient, { queryKey: queryKeys.homeStatus(event.homeId) });
 }
 
+/** A push can be newer than the cache or hours old, so the server is asked which. */
+export function applyAlarmPush(queryClient: QueryClient, eventId: string): void {
+  restartQueries(queryClient, { queryKey: queryKeys.openAlarms });
+  restartQueries(queryClient, { queryKey: queryKeys.event(eventId) });
+}
+
 export function applyHomeChange(queryClient: QueryClient, homeId: string): void {
   restartQueries(queryClient, { queryKey: queryKeys.homes });
   restartQueries(queryClient, { queryKey: queryKeys.openAlarms });

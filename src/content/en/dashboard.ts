@@ -36,6 +36,7 @@ export const dashboard = {
   },
   unconfirmed: {
     lastUpdated: 'Last updated {{time}}',
+    neverUpdated: 'Last we heard',
     checking: { title: 'Checking…', detail: 'Getting the latest from home' },
     unreachable: { title: 'Can’t check', detail: 'Alarms still sound at home' },
   },

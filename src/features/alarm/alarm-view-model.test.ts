@@ -3,7 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { alarm as alarmTexts } from '@/content/en/alarm';
 import { hazardValues } from '@/models';
 
-import type { Alarm } from './alarm';
+import type { Alarm } from '@/application/alarm/alarm';
 import { getAlarmView, type AlarmContext } from './alarm-view-model';
 
 const now = new Date('2027-01-09T21:42:00Z');

@@ -13,7 +13,7 @@ import type { TimelineEntry } from '@/models';
 import { getThreat } from '@/models/alarm-type';
 import { isHazard } from '@/models/hazard';
 
-import type { Alarm } from './alarm';
+import type { Alarm } from '@/application/alarm/alarm';
 
 const NO_BREAK_SPACE = '\u00A0';
 

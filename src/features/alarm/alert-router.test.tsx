@@ -100,6 +100,16 @@ describe('opening by itself', () => {
   });
 });
 
+it('is all clear after a tap on the old push of an ended alarm', async () => {
+  const { deliverPush } = await openDashboard();
+  await advanceTime(100);
+  act(() => deliverPush({ data: buildAlarmPush(smoke), wasTapped: true }));
+
+  await closeAlarmScreen();
+
+  expect(await screen.findByText('All clear')).toBeVisible();
+});
+
 describe('several alarms', () => {
   it('lets a more urgent alarm take over the one screen', async () => {
     const app = await startDuringAlarm(leak);

@@ -1,20 +1,21 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
-import { createContext, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import {
+  PushedAlarmsContext,
+  type PushedAlarm,
+  type PushedAlarms,
+} from '@/application/alarm/use-open-alarms';
+import { applyAlarmPush } from '@/application/realtime/cache-updates';
 import { usePushListener } from '@/application/push/use-push-listener';
 import type { PushData } from '@/models';
 import { selectHome } from '@/store/preferences-store';
 import { useIsSignedIn } from '@/store/session-store';
 
-import { convertPush, type Alarm } from './alarm';
+import { convertPush, type Alarm } from '@/application/alarm/alarm';
 import { getPushRoute } from './push-route';
 import { useAlarmNavigation } from './use-alarm-navigation';
-
-type PushedAlarm = Alarm & { receivedAt: number };
-type PushedAlarms = Record<string, PushedAlarm>;
-
-/** By Event id. Kept outside the query cache, which a refused session empties. */
-export const PushedAlarmsContext = createContext<PushedAlarms>({});
 
 function addAlarm(alarms: PushedAlarms, alarm: PushedAlarm): PushedAlarms {
   const isOutdated = alarm.notificationSequence < (alarms[alarm.id]?.notificationSequence ?? 0);
@@ -29,6 +30,7 @@ function openRoute(href: Href): void {
 
 /** Opens the screen of each tapped push, and the Alarm Screen for each new alarm. */
 export function AlertRouter({ children }: { children: ReactNode }) {
+  const queryClient = useQueryClient();
   const isSignedIn = useIsSignedIn();
   const { openAlarm, presentAlarm } = useAlarmNavigation();
   const [pushedAlarms, setPushedAlarms] = useState<PushedAlarms>({});
@@ -42,7 +44,10 @@ export function AlertRouter({ children }: { children: ReactNode }) {
   usePushListener(({ data, wasTapped }) => {
     const alarm = convertPush(data);
     const receivedAt = Date.now();
-    if (alarm) setPushedAlarms((alarms) => addAlarm(alarms, { ...alarm, receivedAt }));
+    if (alarm) {
+      setPushedAlarms((alarms) => addAlarm(alarms, { ...alarm, receivedAt }));
+      applyAlarmPush(queryClient, alarm.id);
+    }
 
     if (wasTapped) openTappedPush(data, alarm);
     else if (alarm) presentAlarm(alarm);

@@ -6,6 +6,7 @@ import { buildAlarm, buildDevice } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
 import { buildAlarmPush } from '@dev/testing/build-push';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const OFFLINE_TEXT = 'Offline — data may be old';
 const REQUEST_TIMEOUT_MS = 10_000;
@@ -95,6 +96,18 @@ it('lists a second alarm that only its push reports', async () => {
   act(() => deliverPush({ data: buildAlarmPush(buildAlarm(device, 'co')), wasTapped: false }));
 
   expect(await screen.findByText('Also: Carbon monoxide')).toBeVisible();
+});
+
+it('keeps an alarm that only its push reports on the Dashboard', async () => {
+  const { api, deliverPush } = renderApp({ devices: [device] });
+  await screen.findByText('All clear');
+  api.failAllRoutes('unreachable');
+  await advanceTime(100);
+  act(() => deliverPush({ data: buildAlarmPush(smoke), wasTapped: false }));
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Open alarm' })).toBeVisible();
 });
 
 describe('an alarm raised while the socket is down', () => {

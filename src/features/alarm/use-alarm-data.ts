@@ -1,4 +1,4 @@
-import { use, useState } from 'react';
+import { use } from 'react';
 
 import { useRefreshPresence } from '@/application/presence/use-refresh-presence';
 import { useUserQuery } from '@/application/queries/account-queries';
@@ -14,31 +14,12 @@ import { useIsOffline } from '@/store/connectivity-store';
 import { usePreferencesStore } from '@/store/preferences-store';
 import { useIsSignedIn } from '@/store/session-store';
 
-import { convertEvents, getNewerAlarm, type Alarm } from './alarm';
+import { getNewerAlarm } from '@/application/alarm/alarm';
 import type { AlarmContext } from './alarm-view-model';
-import { PushedAlarmsContext } from './alert-router';
+import { PushedAlarmsContext, useOpenAlarms } from '@/application/alarm/use-open-alarms';
+import { useRetainedValue } from '@/application/use-retained-value';
 
 const COUNTDOWN_INTERVAL_MS = 1_000;
-
-/** `value`, or its last defined value. A refused session empties the query cache. */
-function useRetainedValue<Value>(value: Value | undefined): Value | undefined {
-  const [retainedValue, setRetainedValue] = useState(value);
-  if (value !== undefined && value !== retainedValue) setRetainedValue(value);
-  return value ?? retainedValue;
-}
-
-/** The server's last list of open alarms and, during an outage, the alarms pushed since. */
-function useOpenAlarms(hasOutage: boolean): Alarm[] {
-  const pushedAlarms = Object.values(use(PushedAlarmsContext));
-  const { data, dataUpdatedAt } = useOpenAlarmsQuery();
-  const listedAlarms = convertEvents(useRetainedValue(data));
-  const listedAt = useRetainedValue(data && dataUpdatedAt) ?? 0;
-
-  const unlistedAlarms = pushedAlarms.filter(
-    ({ id, receivedAt }) => receivedAt > listedAt && listedAlarms.every((alarm) => alarm.id !== id),
-  );
-  return hasOutage ? [...listedAlarms, ...unlistedAlarms] : listedAlarms;
-}
 
 /** All that the phone knows about `eventId`, from its push, the cache and the server. */
 export function useAlarmData(eventId: string) {
@@ -47,6 +28,7 @@ export function useAlarmData(eventId: string) {
   const isOffline = useIsOffline();
   const selectedHomeId = usePreferencesStore((state) => state.selectedHomeId);
   const eventQuery = useEventQuery(eventId);
+  // Retained, because a refused session empties the query cache.
   const event = useRetainedValue(eventQuery.data);
   const error = useRetainedValue(eventQuery.error ?? undefined);
   const homes = useRetainedValue(useHomesQuery().data) ?? [];
@@ -72,7 +54,7 @@ export function useAlarmData(eventId: string) {
     timeline,
   };
 
-  const openAlarms = useOpenAlarms(context.outage !== undefined);
+  const openAlarms = useOpenAlarms();
 
   return {
     alarm,

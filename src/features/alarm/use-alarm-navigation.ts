@@ -8,7 +8,7 @@ import { queryKeys } from '@/application/queries/query-keys';
 import { useIsInForeground } from '@/application/use-is-in-foreground';
 import { isMoreUrgent } from '@/models/alarm-type';
 
-import { convertEvents, getNewerAlarm, isActive, type Alarm } from './alarm';
+import { convertEvents, getNewerAlarm, isActive, type Alarm } from '@/application/alarm/alarm';
 
 /** Opens the Alarm Screen once for each notification of an alarm, whichever way it arrives. */
 export function useAlarmNavigation() {

@@ -5,7 +5,7 @@ import { useServices } from '@/application/services';
 import { useIsInForeground } from '@/application/use-is-in-foreground';
 import { isHazard } from '@/models/hazard';
 
-import type { Alarm } from './alarm';
+import type { Alarm } from '@/application/alarm/alarm';
 
 /** Keeps the screen on while `alarm` is an open hazard, and sounds the phone if `shouldSound`. */
 export function usePhoneSignal(alarm: Alarm | undefined, shouldSound: boolean): void {

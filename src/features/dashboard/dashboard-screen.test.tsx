@@ -1,7 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { buildDevice, buildReading, defaultHome } from '@dev/in-memory-api/builders';
-import { renderApp } from '@dev/testing/render-app';
+import { buildAlarm, buildDevice, buildReading, defaultHome } from '@dev/in-memory-api/builders';
+import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const smokeAlarm = buildDevice('smokeCo');
 
@@ -63,6 +64,27 @@ it('is not green while the status request fails', async () => {
   });
 
   expect(await screen.findByText('Can’t check')).toBeVisible();
+});
+
+it('shows no device as online while the device request fails', async () => {
+  const { api } = renderApp({ devices: [smokeAlarm] });
+  await screen.findByText('All clear');
+
+  api.failRoute('GET /v1/homes/{homeId}/devices', 'internal');
+  await advanceTime(30_000);
+
+  expect(await screen.findByText('Was online')).toBeVisible();
+});
+
+it('shows an alarm before the devices have loaded', async () => {
+  renderApp({
+    events: [buildAlarm(smokeAlarm, 'smoke')],
+    prepareApi: (api) => api.hangRoute('GET /v1/homes/{homeId}/devices'),
+  });
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Open alarm' })).toBeVisible();
 });
 
 it('shows a device problem from the socket before the status is refetched', async () => {

@@ -19,10 +19,12 @@ import { useDashboardController } from './use-dashboard-controller';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
-  const { home, devicesQuery, airDevice, summaryInput, refreshDashboard } =
+  const { home, devicesQuery, devices, airDevice, summaryInput, refreshDashboard } =
     useDashboardController();
   const { problems, freshness } = summaryInput;
   const isCurrent = freshness === 'current';
+  // A problem shows even while the device list is loading or has failed.
+  const hasStatus = devices.length > 0 || problems.length > 0;
 
   const addButton = home.role === 'owner' && (
     <IconButton
@@ -41,8 +43,10 @@ export function DashboardScreen() {
     >
       <OtherHomeAlarms currentHomeId={home.id} />
       <NotificationWarning />
-      <QueryContent query={devicesQuery} skeleton={<DashboardSkeleton />}>
-        {(devices) =>
+      {hasStatus && <HomeStatusPanel {...summaryInput} devices={devices} />}
+      <ProblemList problems={problems} />
+      <QueryContent query={devicesQuery} skeleton={<DashboardSkeleton hasPanel={!hasStatus} />}>
+        {() =>
           devices.length === 0 ? (
             <>
               <NoDevices role={home.role} />
@@ -50,8 +54,6 @@ export function DashboardScreen() {
             </>
           ) : (
             <>
-              <HomeStatusPanel {...summaryInput} devices={devices} />
-              <ProblemList problems={problems} />
               {airDevice ? <AirTile device={airDevice} /> : <AirSuggestionTile />}
               <Section title={t('dashboard.devices')}>
                 <Grid>

@@ -1,9 +1,9 @@
 import { Grid, Skeleton } from '@/design-system';
 
-export function DashboardSkeleton() {
+export function DashboardSkeleton({ hasPanel = true }: { hasPanel?: boolean }) {
   return (
     <>
-      <Skeleton height={204} />
+      {hasPanel && <Skeleton height={204} />}
       <Skeleton height={68} />
       <Skeleton height={26} width={96} />
       <Grid>

@@ -1,8 +1,10 @@
+import { convertEvents } from '@/application/alarm/alarm';
+import type { HomeSnapshot } from '@/application/home-snapshot';
 import { problemKindValues, type HomeStatus } from '@/models';
 import { buildAlarm, buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 
 import { getHomeSummary, type HomeSummaryInput } from './home-summary-view-model';
-import { listProblems, type HomeSnapshot } from './problem-view-model';
+import { describeProblems } from './problem-view-model';
 
 const now = new Date('2027-01-09T21:41:12Z');
 const device = buildDevice('smokeCo');
@@ -20,16 +22,13 @@ function summarizeHome(
   freshness: HomeSummaryInput['freshness'] = 'current',
 ) {
   const snapshot: HomeSnapshot = {
-    role: 'owner',
+    freshness,
     status: goodStatus,
     devices: [device],
     openAlarms: [],
     ...overrides,
   };
-  return getHomeSummary(
-    { status: snapshot.status, problems: listProblems(snapshot), freshness, updatedAt: now },
-    now,
-  );
+  return getHomeSummary({ ...snapshot, problems: describeProblems(snapshot, 'owner') }, now);
 }
 
 it('is green when the server confirms a good status', () => {
@@ -44,7 +43,7 @@ it.each(['checking', 'unreachable'] as const)(
 );
 
 it('shows an open alarm that the status does not list yet', () => {
-  expect(summarizeHome({ openAlarms: [smoke] })).toMatchObject({
+  expect(summarizeHome({ openAlarms: convertEvents([smoke]) })).toMatchObject({
     tone: 'danger',
     title: 'Smoke',
     detail: 'Kitchen · Smoke alarm',
@@ -66,22 +65,24 @@ it('shows an alarm of a device ahead of a warning in the status', () => {
 });
 
 it('keeps a cached alarm red while the server is unreachable', () => {
-  expect(summarizeHome({ openAlarms: [smoke] }, 'unreachable').tone).toBe('danger');
+  expect(summarizeHome({ openAlarms: convertEvents([smoke]) }, 'unreachable').tone).toBe('danger');
 });
 
 it('shows a confirmed silence in amber', () => {
-  expect(summarizeHome({ openAlarms: [silencedSmoke] })).toMatchObject({
+  expect(summarizeHome({ openAlarms: convertEvents([silencedSmoke]) })).toMatchObject({
     tone: 'warning',
     eyebrow: 'Alarm silenced',
   });
 });
 
 it('shows a cached silence in red', () => {
-  expect(summarizeHome({ openAlarms: [silencedSmoke] }, 'unreachable').tone).toBe('danger');
+  expect(summarizeHome({ openAlarms: convertEvents([silencedSmoke]) }, 'unreachable').tone).toBe(
+    'danger',
+  );
 });
 
 it('counts the sounding alarms', () => {
-  const openAlarms = [smoke, buildAlarm(device, 'co')];
+  const openAlarms = convertEvents([smoke, buildAlarm(device, 'co')]);
 
   expect(summarizeHome({ openAlarms }).eyebrow).toBe('2 alarms sounding');
 });

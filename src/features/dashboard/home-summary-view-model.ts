@@ -16,7 +16,7 @@ export interface HomeSummaryInput {
   status?: HomeStatus;
   problems: ProblemView[];
   freshness: Freshness;
-  updatedAt: Date;
+  updatedAt?: Date;
   atHome?: boolean | null;
 }
 
@@ -56,11 +56,11 @@ export function getLeadingProblem(problems: ProblemView[]): ProblemView | undefi
 }
 
 export function getHomeSummary(input: HomeSummaryInput, now: Date): HomeSummary {
-  const { status, problems, freshness } = input;
+  const { status, problems, freshness, updatedAt } = input;
   const isCurrent = freshness === 'current';
-  const lastUpdated = t('dashboard.unconfirmed.lastUpdated', {
-    time: formatTimeOrDate(input.updatedAt, now),
-  });
+  const lastUpdated = updatedAt
+    ? t('dashboard.unconfirmed.lastUpdated', { time: formatTimeOrDate(updatedAt, now) })
+    : t('dashboard.unconfirmed.neverUpdated');
 
   const problem = getLeadingProblem(problems);
   if (problem) {

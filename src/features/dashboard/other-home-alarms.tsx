@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
+import { useOpenAlarms } from '@/application/alarm/use-open-alarms';
 import { useHomesQuery } from '@/application/queries/home-queries';
 import { eventAppearances } from '@/components/event-appearance';
 import { Banner } from '@/design-system';
@@ -11,13 +11,13 @@ import { isHazard } from '@/models/hazard';
 export function OtherHomeAlarms({ currentHomeId }: { currentHomeId: string }) {
   const { t } = useTranslation();
   const { data: homes = [] } = useHomesQuery();
-  const { data: openAlarms = [] } = useOpenAlarmsQuery();
+  const openAlarms = useOpenAlarms().filter(({ type }) => isHazard(type));
 
   return homes.map((home) => {
     const alarm = openAlarms.find(({ homeId }) => homeId === home.id);
-    if (home.id === currentHomeId || !alarm || !isHazard(alarm.type)) return null;
+    if (home.id === currentHomeId || !alarm) return null;
 
-    const hazard = t(`common.hazards.${alarm.type}`);
+    const hazard = t(`alarm.titles.${alarm.type}`);
     return (
       <Banner
         key={home.id}

@@ -1,37 +1,37 @@
-import { useCurrentHome } from '@/application/current-home';
-import { useDevicesQuery } from '@/application/queries/device-queries';
-import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
-import { useHomeStatusQuery, usePresenceQuery } from '@/application/queries/home-queries';
-import { useFreshness } from '@/application/use-freshness';
+import { useQueryClient } from '@tanstack/react-query';
 
-import { listProblems } from './problem-view-model';
+import { useCurrentHome } from '@/application/current-home';
+import { useHomeSnapshot } from '@/application/home-snapshot';
+import { useDevicesQuery } from '@/application/queries/device-queries';
+import { usePresenceQuery } from '@/application/queries/home-queries';
+import { queryKeys } from '@/application/queries/query-keys';
+
+import { describeProblems } from './problem-view-model';
 
 export function useDashboardController() {
+  const queryClient = useQueryClient();
   const home = useCurrentHome();
   const devicesQuery = useDevicesQuery(home.id);
-  const statusQuery = useHomeStatusQuery(home.id);
-  const alarmsQuery = useOpenAlarmsQuery();
-  const presenceQuery = usePresenceQuery(home.id);
-  const freshness = useFreshness(statusQuery);
+  const atHome = usePresenceQuery(home.id).data?.atHome;
+  const snapshot = useHomeSnapshot(home.id);
+  const { status, devices, freshness, updatedAt } = snapshot;
+  const problems = describeProblems(snapshot, home.role);
 
-  const status = statusQuery.data;
-  const devices = devicesQuery.data ?? [];
-  const openAlarms = alarmsQuery.data?.filter(({ homeId }) => homeId === home.id) ?? [];
+  function refreshDashboard() {
+    const displayedKeys = [queryKeys.home(home.id), queryKeys.openAlarms];
+    return Promise.all(
+      displayedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })),
+    );
+  }
 
   return {
     home,
     devicesQuery,
+    devices,
     airDevice:
       devices.find(({ id }) => id === status?.worstAirDeviceId) ??
       devices.find(({ capabilities }) => capabilities.monitorsAir),
-    summaryInput: {
-      status,
-      problems: listProblems({ role: home.role, status, devices, openAlarms }),
-      freshness,
-      updatedAt: new Date(statusQuery.dataUpdatedAt || devicesQuery.dataUpdatedAt),
-      atHome: presenceQuery.data?.atHome,
-    },
-    refreshDashboard: () =>
-      Promise.all([devicesQuery.refetch(), statusQuery.refetch(), alarmsQuery.refetch()]),
+    summaryInput: { status, problems, freshness, updatedAt, atHome },
+    refreshDashboard,
   };
 }

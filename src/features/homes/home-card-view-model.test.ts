@@ -1,7 +1,9 @@
+import { convertEvents } from '@/application/alarm/alarm';
+import type { HomeSnapshot } from '@/application/home-snapshot';
 import type { HomeStatus } from '@/models';
 import { buildAlarm, buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 
-import { getHomeCardStatus, type HomeCardInput } from './home-card-view-model';
+import { getHomeCardStatus } from './home-card-view-model';
 
 const goodStatus: HomeStatus = {
   homeId: defaultHome.id,
@@ -11,7 +13,7 @@ const goodStatus: HomeStatus = {
 };
 const smokeAlarm = buildAlarm(buildDevice('smokeCo'), 'smoke');
 
-function getStatus(overrides: Partial<HomeCardInput>) {
+function getStatus(overrides: Partial<HomeSnapshot>) {
   return getHomeCardStatus({
     status: goodStatus,
     devices: [],
@@ -37,7 +39,10 @@ it('is neutral for a home without devices', () => {
 });
 
 it('shows an alarm that the status does not include yet', () => {
-  expect(getStatus({ openAlarms: [smokeAlarm] })).toEqual({ tone: 'danger', label: 'Smoke' });
+  expect(getStatus({ openAlarms: convertEvents([smokeAlarm]) })).toEqual({
+    tone: 'danger',
+    label: 'Smoke',
+  });
 });
 
 it('shows a device problem that the status does not include yet', () => {
@@ -47,7 +52,7 @@ it('shows a device problem that the status does not include yet', () => {
 });
 
 it('keeps a cached alarm red', () => {
-  const actual = getStatus({ openAlarms: [smokeAlarm], freshness: 'unreachable' });
+  const actual = getStatus({ openAlarms: convertEvents([smokeAlarm]), freshness: 'unreachable' });
 
   expect(actual).toEqual({ tone: 'danger', label: 'Smoke · last known' });
 });

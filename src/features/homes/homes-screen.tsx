@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import MailOpen from 'lucide-react-native/icons/mail-open';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useResetToDashboard } from '@/application/home-selection';
 import { useHomesQuery } from '@/application/queries/home-queries';
+import { useRefreshServerData } from '@/application/use-refresh-server-data';
 import { AccountButton } from '@/components/account-button';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
@@ -71,7 +71,7 @@ function HomeList({ homes }: { homes: Home[] }) {
 
 export function HomesScreen() {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const refreshServerData = useRefreshServerData();
   const homesQuery = useHomesQuery();
   const navigation = useNavigation();
   // Read once, because screens that open over this one change the answer.
@@ -82,9 +82,7 @@ export function HomesScreen() {
       title={t('homes.title')}
       exit={canGoBack ? 'back' : 'none'}
       action={<AccountButton />}
-      onRefresh={() =>
-        queryClient.refetchQueries({ type: 'active', predicate: ({ meta }) => !meta?.isLocal })
-      }
+      onRefresh={refreshServerData}
     >
       <LostHomeBanner />
       <QueryContent query={homesQuery} skeleton={<Skeleton height={102} />}>
