@@ -81,6 +81,13 @@ export class InMemoryApi implements ApiTransport {
     this.realtime.connectedListener?.onEvent(event);
   }
 
+  /** Removes a home with its Events, and reports the change over the socket. */
+  emitHomeRemoval(homeId: string): void {
+    this.records.homes = this.records.homes.filter(({ id }) => id !== homeId);
+    this.records.events = this.records.events.filter((event) => event.homeId !== homeId);
+    this.realtime.connectedListener?.onHomeChange({ homeId });
+  }
+
   emitReading(reading: Reading): void {
     this.realtime.connectedListener?.onReading(reading);
   }

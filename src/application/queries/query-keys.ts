@@ -16,6 +16,8 @@ export const queryKeys = {
   eventPages: (homeId: string) => ['home', homeId, 'eventPages'],
   device: (deviceId: string) => ['device', deviceId],
   liveReading: (deviceId: string) => ['liveReading', deviceId],
+  /** The prefix of every single Event. */
+  events: ['event'],
   event: (eventId: string) => ['event', eventId],
   timeline: (eventId: string) => ['timeline', eventId],
 };

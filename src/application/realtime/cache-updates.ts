@@ -99,6 +99,7 @@ export function applyAlarmPush(queryClient: QueryClient, eventId: string): void 
 export function applyHomeChange(queryClient: QueryClient, homeId: string): void {
   restartQueries(queryClient, { queryKey: queryKeys.homes });
   restartQueries(queryClient, { queryKey: queryKeys.openAlarms });
+  restartQueries(queryClient, { queryKey: queryKeys.events });
   restartQueries(queryClient, { queryKey: queryKeys.home(homeId) });
 }
 

@@ -191,6 +191,7 @@ export const alarm = {
     unreachable:
       'Can’t reach Larum. This is the last we heard, and you can’t change it from here for now.',
     signedOut: 'You’re signed out, so this is the last we heard.',
+    notFound: 'You no longer belong to this home, so this is the last we heard.',
     otherHome: 'This is at {{name}}, another of your homes.',
     seen_one: '{{names}} has seen this alarm.',
     seen_other: '{{names}} have seen this alarm.',

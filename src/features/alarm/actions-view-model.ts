@@ -27,14 +27,18 @@ const stageActions: Record<AlarmStage, ActionName[]> = {
 
 const variantsByIndex = ['inverse', 'outline'] as const;
 
+function listActionsBesideCall(alarm: Alarm | undefined, context: AlarmContext): ActionName[] {
+  if (context.outage === 'signedOut') return ['signIn'];
+  return alarm && context.outage !== 'notFound' ? stageActions[getStage(alarm, context)] : [];
+}
+
 /** The buttons from top to bottom. `call` is always present and pinned. */
 export function listAlarmActions(
   alarm: Alarm | undefined,
   context: AlarmContext,
   scaledHeight: number,
 ): AlarmAction[] {
-  const sessionActions = alarm ? stageActions[getStage(alarm, context)] : [];
-  const others: ActionName[] = context.outage === 'signedOut' ? ['signIn'] : sessionActions;
+  const others = listActionsBesideCall(alarm, context);
   const isCallFirst = !alarm || getThreat(alarm.type) === 'life';
   const names: ActionName[] = isCallFirst ? ['call', ...others] : [...others, 'call'];
 

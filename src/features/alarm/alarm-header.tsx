@@ -29,7 +29,8 @@ function MuteButton({ isMuted, onPress }: { isMuted: boolean; onPress: () => voi
 
 export function AlarmHeader({ controller }: { controller: AlarmController }) {
   const { t } = useTranslation();
-  const { homeName, view, isMuted, toggleMute, closeAlarm } = controller;
+  const { homeName, view, context, isMuted, toggleMute, closeAlarm } = controller;
+  const canMute = view?.stage === 'sounding' && context.outage !== 'notFound';
 
   return (
     <ScreenHeader
@@ -45,7 +46,7 @@ export function AlarmHeader({ controller }: { controller: AlarmController }) {
           {homeName}
         </Text>
       }
-      trailing={view?.stage === 'sounding' && <MuteButton isMuted={isMuted} onPress={toggleMute} />}
+      trailing={canMute && <MuteButton isMuted={isMuted} onPress={toggleMute} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import type { Services } from '@/application/services';
@@ -6,6 +6,7 @@ import type { DeviceEvent } from '@/models';
 import { buildAlarm, buildDevice, buildEvent } from '@dev/in-memory-api/builders';
 import { buildAlarmPush } from '@dev/testing/build-push';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const device = buildDevice('smokeCo');
 const smoke = buildAlarm(device, 'smoke', { notificationSequence: 1 });
@@ -18,9 +19,6 @@ async function openAlarmScreen(event: DeviceEvent = smoke) {
   await advanceTime(100);
   return app;
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 /** Whether `start` has been called more often than the stop functions that it returned. */
 function isRunning(start: Services['alarmSignal'][keyof Services['alarmSignal']]): boolean {
@@ -61,6 +59,28 @@ describe('without the server', () => {
     await screen.findByText('We can’t get the details right now');
 
     expect(screen.getByRole('button', { name: 'Call emergency · 911' })).toBeEnabled();
+  });
+});
+
+describe('after the user is removed from the home', () => {
+  async function removeMember() {
+    const app = await openAlarmScreen();
+    act(() => app.api.emitHomeRemoval(smoke.homeId));
+    await screen.findByText(/You no longer belong to this home/);
+    return app;
+  }
+
+  it('offers Call emergency and no command', async () => {
+    await removeMember();
+
+    expect(screen.getByRole('button', { name: /Call emergency/ })).toBeEnabled();
+    expect(screen.queryByRole('button', { name: /Silence|Mark resolved/ })).toBeNull();
+  });
+
+  it('stops the phone signal', async () => {
+    const { services } = await removeMember();
+
+    expect(isRunning(services.alarmSignal.startSignal)).toBe(false);
   });
 });
 

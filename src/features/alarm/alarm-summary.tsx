@@ -33,11 +33,11 @@ interface AlarmSummaryProps {
 /** What is wrong, where, what to do and who else knows. */
 export function AlarmSummary({ controller, isCompact }: AlarmSummaryProps) {
   const { t } = useTranslation();
-  const { alarm, view, context, isMissing, isMuted } = controller;
+  const { alarm, view, context, isMuted } = controller;
 
   if (!alarm || !view) {
     const loadState = context.outage ? 'failed' : 'loading';
-    const advice = t(`alarm.unknown.${isMissing ? 'notFound' : loadState}`, {
+    const advice = t(`alarm.unknown.${context.outage === 'notFound' ? 'notFound' : loadState}`, {
       returnObjects: true,
     });
     return (

@@ -23,7 +23,7 @@ export type AlarmStage =
 export interface AlarmContext {
   now: Date;
   /** Why the server cannot confirm the alarm's state, if it cannot. */
-  outage?: 'unreachable' | 'signedOut';
+  outage?: 'unreachable' | 'signedOut' | 'notFound';
   atHome?: boolean | null;
   address?: string;
   /** The name of the alarm's home, if the user has another home selected. */

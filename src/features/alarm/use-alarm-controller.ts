@@ -25,7 +25,11 @@ export function useAlarmController(eventId: string, call: EmergencyCall) {
   // A mute lasts until the next notification, but nothing makes the phone sound over a call.
   const [mutedSequence, setMutedSequence] = useState<number>();
   const isMuted = call.mayBeInCall || mutedSequence === alarm?.notificationSequence;
-  usePhoneSignal(alarm, view?.stage === 'sounding' && !isMuted);
+  // A removed member never learns that the alarm has ended.
+  usePhoneSignal(
+    context.outage === 'notFound' ? undefined : alarm,
+    view?.stage === 'sounding' && !isMuted,
+  );
   useAnnouncement(view && [view.title, alarm.room, homeName].filter(Boolean).join('. '));
 
   const resolution = useConfirmedAction(async () => {

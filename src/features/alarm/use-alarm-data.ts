@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
 
 import { useRefreshPresence } from '@/application/presence/use-refresh-presence';
@@ -21,16 +22,25 @@ import { useRetainedValue } from '@/application/use-retained-value';
 
 const COUNTDOWN_INTERVAL_MS = 1_000;
 
+function useOutage(eventQuery: UseQueryResult): AlarmContext['outage'] {
+  const isSignedIn = useIsSignedIn();
+  const isOffline = useIsOffline();
+  // Each poll of a query without data resets its error.
+  const lastError = useRetainedValue(eventQuery.error ?? undefined);
+  const error = eventQuery.isSuccess ? undefined : lastError;
+
+  if (!isSignedIn) return 'signedOut';
+  if (hasErrorCode(error, 'notFound') || hasErrorCode(error, 'invalidRequest')) return 'notFound';
+  return isOffline || error ? 'unreachable' : undefined;
+}
+
 /** All that the phone knows about `eventId`, from its push, the cache and the server. */
 export function useAlarmData(eventId: string) {
   const pushedAlarm = use(PushedAlarmsContext)[eventId];
-  const isSignedIn = useIsSignedIn();
-  const isOffline = useIsOffline();
   const selectedHomeId = usePreferencesStore((state) => state.selectedHomeId);
   const eventQuery = useEventQuery(eventId);
   // Retained, because a refused session empties the query cache.
   const event = useRetainedValue(eventQuery.data);
-  const error = useRetainedValue(eventQuery.error ?? undefined);
   const homes = useRetainedValue(useHomesQuery().data) ?? [];
   const timeline = useRetainedValue(useTimelineQuery(eventId).data) ?? [];
   const userId = useRetainedValue(useUserQuery().data?.id);
@@ -41,12 +51,10 @@ export function useAlarmData(eventId: string) {
 
   const home = homes.find(({ id }) => id === alarm?.homeId);
   const selectedHome = homes.find(({ id }) => id === selectedHomeId) ?? homes[0];
-  const hasFailed = eventQuery.errorUpdatedAt > eventQuery.dataUpdatedAt || eventQuery.isError;
-  const serverOutage = isOffline || hasFailed ? 'unreachable' : undefined;
 
   const context: AlarmContext = {
     now: useNow(COUNTDOWN_INTERVAL_MS),
-    outage: isSignedIn ? serverOutage : 'signedOut',
+    outage: useOutage(eventQuery),
     atHome,
     address: home?.address ?? pushedAlarm?.homeAddress,
     otherHomeName: home === selectedHome ? undefined : home?.name,
@@ -63,6 +71,5 @@ export function useAlarmData(eventId: string) {
     homes,
     homeName: home?.name ?? pushedAlarm?.homeName,
     otherAlarms: openAlarms.filter(({ id }) => id !== eventId),
-    isMissing: hasErrorCode(error, 'notFound') || hasErrorCode(error, 'invalidRequest'),
   };
 }
