@@ -209,6 +209,18 @@ describe('Mark resolved', () => {
     expect(await screen.findByText('The device hasn’t cleared it')).toBeVisible();
   });
 
+  it.each<[string, DeviceEvent]>([
+    ['is notified again', realarm],
+    ['ends', { ...smoke, phase: 'cleared', endedAt: smoke.startedAt, revision: 2 }],
+  ])('closes the confirmation when the alarm %s', async (_, event) => {
+    const { api } = await openAlarmScreen();
+    await pressButton('Mark resolved');
+
+    act(() => api.emitEvent(event));
+
+    await waitFor(() => expect(screen.queryByText('Mark this alarm resolved?')).toBeNull());
+  });
+
   it('shows a failure in the confirmation', async () => {
     const { api } = await openAlarmScreen();
     api.failRoute('POST /v1/events/{eventId}/resolution', 'internal');

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { closeScreen } from '@/application/navigation';
 import { applyEvent } from '@/application/realtime/cache-updates';
@@ -38,6 +38,10 @@ export function useAlarmController(eventId: string, call: EmergencyCall) {
     });
     applyEvent(queryClient, event);
   });
+
+  // The confirmation would cover a re-alarm, or ask about an alarm that has ended.
+  const cancelResolution = useEffectEvent(resolution.dialogProps.onCancel);
+  useEffect(() => cancelResolution(), [alarm?.notificationSequence, alarm?.endedAt]);
 
   function toggleMute() {
     call.endCall();
