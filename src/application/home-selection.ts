@@ -23,6 +23,19 @@ export function evictHome(queryClient: QueryClient, homeId: string): void {
   void queryClient.invalidateQueries({ queryKey: queryKeys.openAlarms });
 }
 
+interface NavigationTree {
+  routes: { name: string; state?: NavigationTree }[];
+}
+
+/** Whether selecting another home would discard a screen, such as a form or Add Device. */
+export function hasOpenHomeScreen(tree: NavigationTree | undefined): boolean {
+  return (tree?.routes ?? []).some(({ name, state }) =>
+    name === '(home)'
+      ? state?.routes.some((route) => route.name !== '(tabs)')
+      : hasOpenHomeScreen(state),
+  );
+}
+
 /** Returns a function that opens the Dashboard with no screen or filter left from another home. */
 export function useResetToDashboard(): () => void {
   const rootNavigation = useNavigation('/');

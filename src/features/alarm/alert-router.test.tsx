@@ -5,6 +5,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import type { PushData } from '@/models';
 import { buildAlarm, buildDevice, buildEvent, defaultHome } from '@dev/in-memory-api/builders';
 import { buildAlarmPush } from '@dev/testing/build-push';
+import { fillForm } from '@dev/testing/fill-form';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const smokeAlarm = buildDevice('smokeCo');
@@ -108,6 +109,30 @@ it('is all clear after a tap on the old push of an ended alarm', async () => {
   await closeAlarmScreen();
 
   expect(await screen.findByText('All clear')).toBeVisible();
+});
+
+describe('a tap on the alarm push of another home', () => {
+  async function openAndCloseCabinAlarm(app: App) {
+    const data = buildAlarmPush({ ...smoke, homeId: cabin.id });
+    act(() => app.deliverPush({ data, wasTapped: true }));
+    await waitForPath(app, `/alarm/${smoke.id}`);
+    await closeAlarmScreen();
+  }
+
+  it('selects that home', async () => {
+    await openAndCloseCabinAlarm(await openDashboard());
+
+    expect(await screen.findByRole('button', { name: 'Cabin. Switch home' })).toBeVisible();
+  });
+
+  it('keeps what was typed in a form of the selected home', async () => {
+    const app = renderApp({ route: '/contacts/new', homes: [defaultHome, cabin] });
+    await fillForm({ Name: 'Rosa' });
+
+    await openAndCloseCabinAlarm(app);
+
+    expect(screen.getByDisplayValue('Rosa')).toBeVisible();
+  });
 });
 
 describe('several alarms', () => {

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router, type Href } from 'expo-router';
+import { router, useNavigationContainerRef, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import {
@@ -7,6 +7,7 @@ import {
   type PushedAlarm,
   type PushedAlarms,
 } from '@/application/alarm/use-open-alarms';
+import { hasOpenHomeScreen } from '@/application/home-selection';
 import { applyAlarmPush } from '@/application/realtime/cache-updates';
 import { usePushListener } from '@/application/push/use-push-listener';
 import type { PushData } from '@/models';
@@ -31,12 +32,16 @@ function openRoute(href: Href): void {
 /** Opens the screen of each tapped push, and the Alarm Screen for each new alarm. */
 export function AlertRouter({ children }: { children: ReactNode }) {
   const queryClient = useQueryClient();
+  const navigationRef = useNavigationContainerRef();
   const isSignedIn = useIsSignedIn();
   const { openAlarm, presentAlarm } = useAlarmNavigation();
   const [pushedAlarms, setPushedAlarms] = useState<PushedAlarms>({});
 
   function openTappedPush(data: PushData, alarm: Alarm | undefined) {
-    if (isSignedIn && data.homeId) selectHome(data.homeId);
+    const needsItsHome = data.kind === 'home' || data.kind === 'report';
+    const canSelectHome = needsItsHome || !hasOpenHomeScreen(navigationRef.current?.getRootState());
+    if (isSignedIn && data.homeId && canSelectHome) selectHome(data.homeId);
+
     if (data.kind === 'alarm' && data.eventId) openAlarm(data.eventId, alarm);
     else if (isSignedIn) openRoute(getPushRoute(data));
   }
