@@ -15,7 +15,7 @@ export const common = {
   hidePassword: 'Hide password',
   tooLong: 'Use {{count}} characters or fewer.',
   pair: '{{first}} and {{last}}',
-  tabs: { index: 'Home', air: 'Air', history: 'History', settings: 'Settings' },
+  tabs: { index: 'Home', alarm: 'Alarm', air: 'Air', history: 'History', settings: 'Settings' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here hasn’t been saved.',

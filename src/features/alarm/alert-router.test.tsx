@@ -101,6 +101,15 @@ describe('opening by itself', () => {
   });
 });
 
+it('points to a closed alarm from the other tabs', async () => {
+  await startDuringAlarm();
+  await closeAlarmScreen();
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
+
+  expect(await screen.findByRole('tab', { name: 'Alarm' })).toBeVisible();
+});
+
 it('is all clear after a tap on the old push of an ended alarm', async () => {
   const { deliverPush } = await openDashboard();
   await advanceTime(100);

@@ -2,10 +2,12 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
+import Siren from 'lucide-react-native/icons/siren';
 import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useOpenAlarms } from '@/application/alarm/use-open-alarms';
 import {
   colors,
   contentColumnStyle,
@@ -17,6 +19,7 @@ import {
   Text,
   tones,
 } from '@/design-system';
+import { isHazard } from '@/models/hazard';
 
 export const tabs = [
   { name: 'index', icon: House },
@@ -28,13 +31,17 @@ export const tabs = [
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const selectedName = state.routes[state.index]?.name;
+  const hasOpenHazard = useOpenAlarms().some(({ type }) => isHazard(type));
 
   return (
     <View style={styles.margin}>
       <View role="tablist" style={styles.bar}>
         {tabs.map(({ name, icon }) => {
           const isSelected = name === selectedName;
-          const color = isSelected ? colors.text : colors.textCaption;
+          // Only the Dashboard shows an open alarm, so its tab points there from the others.
+          const showsAlarm = name === 'index' && hasOpenHazard && !isSelected;
+          const defaultColor = isSelected ? colors.text : colors.textCaption;
+          const color = showsAlarm ? tones.danger.accent : defaultColor;
           return (
             <Pressable
               key={name}
@@ -44,14 +51,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               style={({ pressed }) => [styles.tab, pressed && pressedStyle]}
             >
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]} />
-              <Icon icon={icon} color={color} />
+              <Icon icon={showsAlarm ? Siren : icon} color={color} />
               <Text
                 variant="captionStrong"
                 color={color}
                 maxFontSizeMultiplier={1.3}
                 style={styles.label}
               >
-                {t(`common.tabs.${name}`)}
+                {t(`common.tabs.${showsAlarm ? 'alarm' : name}`)}
               </Text>
             </Pressable>
           );
