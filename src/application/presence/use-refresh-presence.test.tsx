@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
-import { standInLocation } from '@dev/stand-ins/location';
+import { sampleHomeCoordinates, standInLocation } from '@dev/stand-ins/location';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const REPORT_ROUTE = 'PUT /v1/homes/{homeId}/presence';
@@ -39,16 +39,19 @@ it('reports unknown without a fix', async () => {
 });
 
 it('reports nothing for a fix whose accuracy circle crosses the edge', async () => {
-  const getFix = jest.fn(standInLocation.getFix);
-  const { api } = renderApp({
-    controls: { location: 'edge' },
-    services: { location: { ...standInLocation, getFix } },
-  });
+  const getFix = jest.fn(() => Promise.resolve({ ...sampleHomeCoordinates, accuracyM: 400 }));
+  const { api } = renderApp({ services: { location: { ...standInLocation, getFix } } });
 
   await waitFor(() => expect(getFix).toHaveBeenCalled());
   await advanceTime(100);
 
   expect(api.listRequests(REPORT_ROUTE)).toEqual([]);
+});
+
+it('withdraws an earlier "home" once only approximate location is allowed', async () => {
+  const app = renderApp({ presence: { [defaultHome.id]: true }, controls: { location: 'edge' } });
+
+  await waitForReport(app, { atHome: null });
 });
 
 it('notices a departure while the app is open', async () => {

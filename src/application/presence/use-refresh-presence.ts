@@ -55,7 +55,9 @@ export function useRefreshPresence(homeId?: string): boolean {
         staleTime: 0,
         meta: { isLocal: true },
       });
-      return classifyFix(fix, home);
+      const verdict = classifyFix(fix, home);
+      // Approximate location stops the geofence, so an earlier "home" would outlast a departure.
+      return verdict === 'undecided' && permission.accuracy === 'approximate' ? 'unknown' : verdict;
     } catch {
       return 'unknown';
     }
