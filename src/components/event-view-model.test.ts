@@ -18,6 +18,7 @@ it.each<[string, Pick<DeviceEvent, 'type'> & Partial<DeviceEvent>]>([
     'Kitchen · not clear yet · resolved by Sam',
     { type: 'smoke', phase: 'resolved', resolvedBy: 'sam' },
   ],
+  ['Kitchen · never cleared', { type: 'smoke', phase: 'deviceRemoved' }],
   ['Kitchen · back after 4 min', { type: 'offline' }],
   ['Kitchen · run by a member', { type: 'test', testedBy: 'removed-user' }],
 ])('summarizes an Event as "%s"', (expected, fields) => {

@@ -38,6 +38,7 @@ function describeProgress(event: DeviceEvent): string | undefined {
   if (!hasDuration(event)) return undefined;
   if (!endedAt) return t('history.row.ongoing');
   if (phase === 'resolved') return t('history.row.notCleared');
+  if (phase === 'deviceRemoved') return t('history.row.neverCleared');
 
   const duration = formatEventDuration(startedAt, endedAt);
   if (type === 'offline' || type === 'powerLost') return t('history.row.backAfter', { duration });

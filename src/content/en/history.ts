@@ -40,6 +40,7 @@ export const history = {
   row: {
     ongoing: 'ongoing',
     notCleared: 'not clear yet',
+    neverCleared: 'never cleared',
     backAfter: 'back after {{duration}}',
     fixedAfter: 'fixed after {{duration}}',
     peak: 'up to {{value}}',
@@ -58,6 +59,7 @@ export const history = {
     ongoing: 'Ongoing',
     ended: 'Ended after {{duration}}',
     notCleared: 'Marked resolved, not clear yet',
+    neverCleared: 'Device removed, never cleared',
     timeline: 'What happened',
     openAlarm: 'Open alarm',
     whatToDo: 'What to do',

@@ -6,15 +6,18 @@ import { joinDetails } from '@/content/format-text';
 import { formatDate, formatDay, formatTime } from '@/content/format-time';
 import type { Tone } from '@/design-system';
 import type { DeviceEvent } from '@/models';
+import { isAlarmType } from '@/models/alarm-type';
 import { isHazard } from '@/models/hazard';
 
 import type { TimelineStep } from './timeline-view-model';
 
 function getAlertState(event: DeviceEvent): { tone: Tone; eyebrow: string } {
-  const { startedAt, endedAt } = event;
+  const { startedAt, endedAt, phase } = event;
   if (!hasDuration(event)) return { tone: 'neutral', eyebrow: event.deviceName };
-  if (event.phase === 'resolved')
-    return { tone: 'warning', eyebrow: t('history.detail.notCleared') };
+  if (phase === 'resolved') return { tone: 'warning', eyebrow: t('history.detail.notCleared') };
+  if (phase === 'deviceRemoved') {
+    return { tone: 'warning', eyebrow: t('history.detail.neverCleared') };
+  }
   if (!endedAt) return { tone: getEventHeading(event).tone, eyebrow: t('history.detail.ongoing') };
 
   const duration = formatEventDuration(startedAt, endedAt);
@@ -36,12 +39,9 @@ export function getAlertAction(event: DeviceEvent): { label: string; href: Href 
   if (event.clipDurationSeconds !== undefined) {
     return { label: t('history.detail.playClip'), href: `/clips/${id}` };
   }
-  if (endedAt && phase !== 'resolved') return undefined;
-  if (isHazard(type)) return { label: t('history.detail.openAlarm'), href: `/alarm/${id}` };
-  if (type === 'coElevated' || type === 'iaqPoor') {
-    return { label: t('history.detail.whatToDo'), href: `/alarm/${id}` };
-  }
-  return undefined;
+  if (!isAlarmType(type) || (endedAt && phase !== 'resolved')) return undefined;
+  const label = t(isHazard(type) ? 'history.detail.openAlarm' : 'history.detail.whatToDo');
+  return { label, href: `/alarm/${id}` };
 }
 
 /** A plain-text record of the Event, for a landlord, an insurer or a family member. */
