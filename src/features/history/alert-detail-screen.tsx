@@ -48,7 +48,6 @@ function AlertDetail({ event }: { event: DeviceEvent }) {
   const { data: devices } = useDevicesQuery(event.homeId);
   const timelineQuery = useTimelineQuery(event.id);
   const panel = getAlertPanel(event, useNow());
-  const steps = listTimelineSteps(event, timelineQuery.data ?? [], user?.id);
   const action = getAlertAction(event);
   const isDeviceInHome = devices?.some(({ id }) => id === event.deviceId);
 
@@ -56,7 +55,9 @@ function AlertDetail({ event }: { event: DeviceEvent }) {
     <IconButton
       icon={Share}
       label={t('history.detail.share')}
-      onPress={() => void sharing.shareText(formatAlertRecord(event, steps)).catch(showError)}
+      onPress={() =>
+        void sharing.shareText(formatAlertRecord(event, timelineQuery.data ?? [])).catch(showError)
+      }
     />
   );
   const deviceButton = isDeviceInHome && (
@@ -86,7 +87,7 @@ function AlertDetail({ event }: { event: DeviceEvent }) {
       />
       <Section title={t('history.detail.timeline')}>
         <QueryContent query={timelineQuery} skeleton={<ListSkeleton rowCount={4} />}>
-          {() => <Timeline steps={steps} />}
+          {(entries) => <Timeline steps={listTimelineSteps(event, entries, user?.id)} />}
         </QueryContent>
       </Section>
     </Screen>

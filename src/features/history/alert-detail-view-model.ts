@@ -5,11 +5,11 @@ import { formatEventDuration, getEventHeading, hasDuration } from '@/components/
 import { joinDetails } from '@/content/format-text';
 import { formatDate, formatDay, formatTime } from '@/content/format-time';
 import type { Tone } from '@/design-system';
-import type { DeviceEvent } from '@/models';
+import type { DeviceEvent, TimelineEntry } from '@/models';
 import { isAlarmType } from '@/models/alarm-type';
 import { isHazard } from '@/models/hazard';
 
-import type { TimelineStep } from './timeline-view-model';
+import { listTimelineSteps } from './timeline-view-model';
 
 function getAlertState(event: DeviceEvent): { tone: Tone; eyebrow: string } {
   const { startedAt, endedAt, phase } = event;
@@ -45,7 +45,9 @@ export function getAlertAction(event: DeviceEvent): { label: string; href: Href 
 }
 
 /** A plain-text record of the Event, for a landlord, an insurer or a family member. */
-export function formatAlertRecord(event: DeviceEvent, steps: TimelineStep[]): string {
+export function formatAlertRecord(event: DeviceEvent, entries: TimelineEntry[]): string {
+  // The reader is someone else, so nobody is called "You".
+  const steps = listTimelineSteps(event, entries, undefined);
   const heading = joinDetails(
     t('common.appName'),
     getEventHeading(event).title,

@@ -120,7 +120,9 @@ describe('Alert detail', () => {
     route: `/alerts/${alarm.id}`,
     events: [alarm],
     timelines: {
-      [alarm.id]: [{ kind: 'silenced' as const, at: startedAt, userId: defaultUser.id }],
+      [alarm.id]: [
+        { kind: 'silenced' as const, at: startedAt, userId: defaultUser.id, name: 'Alex' },
+      ],
     },
   };
 
@@ -130,14 +132,14 @@ describe('Alert detail', () => {
     expect(await screen.findByText('Ended after 4 min')).toBeVisible();
   });
 
-  it('shares the timeline as text', async () => {
+  it('shares the timeline as text that names the user', async () => {
     const { services } = renderApp(options);
     await screen.findByText('You silenced it');
 
     await userEvent.press(screen.getByRole('button', { name: 'Share this alert' }));
 
     expect(services.sharing.shareText).toHaveBeenCalledWith(
-      expect.stringContaining('You silenced it'),
+      expect.stringContaining('Alex silenced it'),
     );
   });
 
