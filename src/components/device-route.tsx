@@ -66,9 +66,7 @@ function DeviceLoader({
   if (!device) {
     return (
       <Screen>
-        <QueryContent query={deviceQuery} skeleton={skeleton}>
-          {() => null}
-        </QueryContent>
+        <QueryContent query={deviceQuery} skeleton={skeleton} />
       </Screen>
     );
   }

@@ -17,7 +17,8 @@ interface QueryContentProps<Data> {
   query: QueryState<Data>;
   /** `Skeleton` blocks in the shape of the content. */
   skeleton: ReactNode;
-  children: (data: Data) => ReactNode;
+  /** Omit it where the caller renders another screen once there is data. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Shows a query's data if it has any, even if stale; else its error with Retry, or a skeleton. */
@@ -28,7 +29,7 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
   const error = query.data === undefined ? (query.error ?? lastError) : null;
   if (error !== lastError) setLastError(error);
 
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined) return children?.(query.data);
 
   if (error) {
     return (

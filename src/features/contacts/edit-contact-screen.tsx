@@ -23,9 +23,7 @@ export function EditContactScreen() {
 
   return (
     <Screen title={t('contacts.form.editTitle')}>
-      <QueryContent query={contactsQuery} skeleton={<ListSkeleton rowCount={4} />}>
-        {() => null}
-      </QueryContent>
+      <QueryContent query={contactsQuery} skeleton={<ListSkeleton rowCount={4} />} />
     </Screen>
   );
 }

@@ -33,9 +33,7 @@ export function AlertDetailScreen() {
   );
   return (
     <Screen title={t('history.detail.title')}>
-      <QueryContent query={eventQuery} skeleton={skeleton}>
-        {() => null}
-      </QueryContent>
+      <QueryContent query={eventQuery} skeleton={skeleton} />
     </Screen>
   );
 }

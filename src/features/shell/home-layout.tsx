@@ -46,9 +46,7 @@ export function HomeLayout() {
   if (!homes) {
     return (
       <Screen exit="none" action={<AccountButton />}>
-        <QueryContent query={homesQuery} skeleton={<DashboardSkeleton />}>
-          {() => null}
-        </QueryContent>
+        <QueryContent query={homesQuery} skeleton={<DashboardSkeleton />} />
       </Screen>
     );
   }
