@@ -8,6 +8,7 @@ import type { TokenStorage } from '@/application/services/phone';
 
 import type { InMemoryApi } from '../in-memory-api';
 import { createControlledServices } from '../stand-ins/controlled-services';
+import { exampleUrls } from '../stand-ins/example-urls';
 
 // Tests read the props of these views and call their handlers with `fireEvent`.
 const QrScanner = (props: QrScannerProps) => <View testID="qr-scanner" {...props} />;
@@ -37,7 +38,7 @@ export function createTestServices(
   return {
     ...createControlledServices(api, QrScanner),
     realtime: api.realtime,
-    appInfo: { version: '1.0.0', shopUrl: 'https://shop.example.com' },
+    appInfo: { version: '1.0.0', ...exampleUrls },
     tokenStorage: createMemoryTokenStorage(token),
     phone: {
       getLocale: jest.fn(() => ({

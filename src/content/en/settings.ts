@@ -66,6 +66,8 @@ export const settings = {
   about: {
     title: 'About',
     version: 'Version {{version}}',
+    privacy: 'Privacy policy',
+    terms: 'Terms of use',
     emergency: {
       title: 'Larum doesn’t call emergency services',
       message:

@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import Bug from 'lucide-react-native/icons/bug';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
@@ -13,9 +15,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/application/services';
+import { useFeedback } from '@/application/use-feedback';
 import { BrandMark } from '@/components/illustrations/brand-mark';
 import { Screen } from '@/components/screen';
-import { Banner, Card, List, ListRow, Section, spacing, Text } from '@/design-system';
+import { Banner, List, ListRow, Section, spacing, Text, type IconComponent } from '@/design-system';
 
 const dataCategories = [
   { name: 'account', icon: UserRound },
@@ -28,9 +31,16 @@ const dataCategories = [
   { name: 'wifi', icon: Wifi },
 ] as const;
 
+function WebLinkRow({ url, ...content }: { icon: IconComponent; title: string; url: string }) {
+  const { phone } = useServices();
+  const { showError } = useFeedback();
+
+  return <ListRow {...content} onPress={() => void phone.openUrl(url).catch(showError)} />;
+}
+
 export function AboutScreen() {
   const { t } = useTranslation();
-  const { version } = useServices().appInfo;
+  const { version, privacyUrl, termsUrl } = useServices().appInfo;
 
   return (
     <Screen title={t('settings.about.title')}>
@@ -59,13 +69,19 @@ export function AboutScreen() {
           ))}
         </List>
       </Section>
-      <Card holdsRow>
+      <List>
+        {privacyUrl ? (
+          <WebLinkRow icon={Lock} title={t('settings.about.privacy')} url={privacyUrl} />
+        ) : null}
+        {termsUrl ? (
+          <WebLinkRow icon={FileText} title={t('settings.about.terms')} url={termsUrl} />
+        ) : null}
         <ListRow
           icon={ScrollText}
           title={t('settings.licenses.title')}
           onPress={() => router.push('/licenses')}
         />
-      </Card>
+      </List>
     </Screen>
   );
 }

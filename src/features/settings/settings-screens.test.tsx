@@ -3,6 +3,7 @@ import { Switch } from 'react-native';
 
 import { buildContact, buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
+import { exampleUrls } from '@dev/stand-ins/example-urls';
 import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
@@ -110,4 +111,15 @@ describe('Notifications', () => {
 
     expect(screen.queryByLabelText(/Escalate/)).toBeNull();
   });
+});
+
+it.each([
+  ['Privacy policy', exampleUrls.privacyUrl],
+  ['Terms of use', exampleUrls.termsUrl],
+])('opens "%s" from About', async (name, expectedUrl) => {
+  const { services } = renderApp({ route: '/about' });
+
+  await pressButton(name);
+
+  expect(services.phone.openUrl).toHaveBeenCalledWith(expectedUrl);
 });
