@@ -7,6 +7,7 @@ import { buildAlarm, buildDevice, buildEvent, defaultHome } from '@dev/in-memory
 import { buildAlarmPush } from '@dev/testing/build-push';
 import { fillForm } from '@dev/testing/fill-form';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const smokeAlarm = buildDevice('smokeCo');
 const detector = buildDevice('leakFreeze');
@@ -18,7 +19,7 @@ const cabin = { ...defaultHome, id: 'home-cabin', name: 'Cabin' };
 type App = ReturnType<typeof renderApp>;
 
 const waitForPath = (app: App, path: string) => waitFor(() => expect(app.getPathname()).toBe(path));
-const closeAlarmScreen = () => userEvent.press(screen.getByRole('button', { name: 'Close' }));
+const closeAlarmScreen = () => pressButton('Close');
 
 async function openDashboard() {
   const app = renderApp({ devices, homes: [defaultHome, cabin] });
@@ -86,6 +87,17 @@ describe('opening by itself', () => {
     await closeAlarmScreen();
 
     act(() => app.api.emitEvent({ ...smoke, notificationSequence: 2 }));
+
+    await waitForPath(app, `/alarm/${smoke.id}`);
+  });
+
+  it('reopens after "Sign in for updates"', async () => {
+    const app = renderApp({ isSignedIn: false, devices, events: [smoke] });
+    app.deliverPush({ data: buildAlarmPush(smoke), wasTapped: true });
+    await pressButton('Sign in for updates');
+
+    await fillForm({ 'E-mail': 'alex@example.com', Password: 'a long password' });
+    await pressButton('Sign in');
 
     await waitForPath(app, `/alarm/${smoke.id}`);
   });

@@ -7,6 +7,7 @@ import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
 import { queryKeys } from '@/application/queries/query-keys';
 import { useIsInForeground } from '@/application/use-is-in-foreground';
 import { isMoreUrgent } from '@/models/alarm-type';
+import { useIsSignedIn } from '@/store/session-store';
 
 import { convertEvents, getNewerAlarm, isActive, type Alarm } from '@/application/alarm/alarm';
 
@@ -14,6 +15,7 @@ import { convertEvents, getNewerAlarm, isActive, type Alarm } from '@/applicatio
 export function useAlarmNavigation() {
   const queryClient = useQueryClient();
   const { data: openEvents, dataUpdatedAt } = useOpenAlarmsQuery();
+  const isSignedIn = useIsSignedIn();
   const isInForeground = useIsInForeground();
   const routeEventId = /^\/alarm\/(.+)$/.exec(usePathname())?.[1];
 
@@ -64,6 +66,11 @@ export function useAlarmNavigation() {
     foregroundedAt.current = isInForeground ? Date.now() : Infinity;
     if (!isInForeground) presentedAlarms.current.clear();
   }, [isInForeground]);
+
+  // "Sign in for updates" must lead back to the alarm.
+  useEffect(() => {
+    if (isSignedIn) presentedAlarms.current.clear();
+  }, [isSignedIn]);
 
   const presentOpenAlarms = useEffectEvent(() => convertEvents(openEvents).forEach(presentAlarm));
   useEffect(() => {
