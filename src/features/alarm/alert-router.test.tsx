@@ -167,6 +167,20 @@ describe('several alarms', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  it('lets any alarm take over from one in a home that the user was removed from', async () => {
+    const app = renderApp({
+      homes: [defaultHome, cabin],
+      events: [{ ...smoke, homeId: cabin.id }],
+    });
+    await waitForPath(app, `/alarm/${smoke.id}`);
+    act(() => app.api.emitHomeRemoval(cabin.id));
+    await screen.findByText(/You no longer belong to this home/);
+
+    act(() => app.api.emitEvent(leak));
+
+    await waitForPath(app, `/alarm/${leak.id}`);
+  });
+
   it('only lists a less urgent alarm', async () => {
     const app = await startDuringAlarm();
 

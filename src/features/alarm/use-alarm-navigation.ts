@@ -5,7 +5,9 @@ import { Keyboard } from 'react-native';
 
 import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
 import { queryKeys } from '@/application/queries/query-keys';
+import { hasErrorCode } from '@/application/services/api-transport';
 import { useIsInForeground } from '@/application/use-is-in-foreground';
+import type { DeviceEvent } from '@/models';
 import { isMoreUrgent } from '@/models/alarm-type';
 import { useIsSignedIn } from '@/store/session-store';
 
@@ -40,10 +42,10 @@ export function useAlarmNavigation() {
   function canTakeOver({ id, type }: Alarm): boolean {
     const displayedId = displayedEventId.current;
     if (displayedId === undefined || displayedId === id) return true;
-    const displayed = getNewerAlarm(
-      presentedAlarms.current.get(displayedId),
-      queryClient.getQueryData(queryKeys.event(displayedId)),
-    );
+    const state = queryClient.getQueryState<DeviceEvent>(queryKeys.event(displayedId));
+    if (hasErrorCode(state?.error, 'notFound')) return true;
+
+    const displayed = getNewerAlarm(presentedAlarms.current.get(displayedId), state?.data);
     return !displayed || !isActive(displayed) || isMoreUrgent(type, displayed.type);
   }
 
