@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, renderRouter, waitFor } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
 import { AppProviders } from '@/application/app-providers';
@@ -66,6 +66,7 @@ export function renderApp(options: RenderOptions = {}) {
     deliverPush,
     unmount: view.unmount,
     getPathname: () => view.getPathname(),
+    waitForPathname: (expected: string) => waitFor(() => expect(view.getPathname()).toBe(expected)),
   };
 }
 

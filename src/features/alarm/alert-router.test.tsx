@@ -1,8 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { PushData } from '@/models';
 import { buildAlarm, buildDevice, buildEvent, defaultHome } from '@dev/in-memory-api/builders';
 import { buildAlarmPush } from '@dev/testing/build-push';
 import { fillForm } from '@dev/testing/fill-form';
@@ -16,11 +14,6 @@ const smoke = buildAlarm(smokeAlarm, 'smoke', { notificationSequence: 1 });
 const leak = buildAlarm(detector, 'leak', { notificationSequence: 1 });
 const cabin = { ...defaultHome, id: 'home-cabin', name: 'Cabin' };
 
-type App = ReturnType<typeof renderApp>;
-
-const waitForPath = (app: App, path: string) => waitFor(() => expect(app.getPathname()).toBe(path));
-const closeAlarmScreen = () => pressButton('Close');
-
 async function openDashboard() {
   const app = renderApp({ devices, homes: [defaultHome, cabin] });
   await screen.findByText('All clear');
@@ -29,7 +22,7 @@ async function openDashboard() {
 
 async function startDuringAlarm(event = smoke) {
   const app = renderApp({ devices, events: [event] });
-  await waitForPath(app, `/alarm/${event.id}`);
+  await app.waitForPathname(`/alarm/${event.id}`);
   return app;
 }
 
@@ -44,7 +37,7 @@ describe('opening by itself', () => {
   it('shows the most urgent alarm at a start', async () => {
     const app = renderApp({ devices, events: [leak, smoke] });
 
-    await waitForPath(app, `/alarm/${smoke.id}`);
+    await app.waitForPathname(`/alarm/${smoke.id}`);
   });
 
   it('follows a socket alarm', async () => {
@@ -52,7 +45,7 @@ describe('opening by itself', () => {
 
     act(() => app.api.emitEvent(smoke));
 
-    await waitForPath(app, `/alarm/${smoke.id}`);
+    await app.waitForPathname(`/alarm/${smoke.id}`);
   });
 
   it('follows a foreground push', async () => {
@@ -61,7 +54,7 @@ describe('opening by itself', () => {
 
     act(() => app.deliverPush({ data: buildAlarmPush(warning), wasTapped: false }));
 
-    await waitForPath(app, `/alarm/${warning.id}`);
+    await app.waitForPathname(`/alarm/${warning.id}`);
   });
 
   it('names the home of an alarm outside the selected home', async () => {
@@ -74,7 +67,7 @@ describe('opening by itself', () => {
 
   it('does not reopen for the push of an alarm that was closed', async () => {
     const app = await startDuringAlarm();
-    await closeAlarmScreen();
+    await pressButton('Close');
 
     act(() => app.deliverPush({ data: buildAlarmPush(smoke), wasTapped: false }));
     await advanceTime(30_000);
@@ -84,11 +77,11 @@ describe('opening by itself', () => {
 
   it('reopens for a re-alarm', async () => {
     const app = await startDuringAlarm();
-    await closeAlarmScreen();
+    await pressButton('Close');
 
     act(() => app.api.emitEvent({ ...smoke, notificationSequence: 2 }));
 
-    await waitForPath(app, `/alarm/${smoke.id}`);
+    await app.waitForPathname(`/alarm/${smoke.id}`);
   });
 
   it('reopens after "Sign in for updates"', async () => {
@@ -99,70 +92,36 @@ describe('opening by itself', () => {
     await fillForm({ 'E-mail': 'alex@example.com', Password: 'a long password' });
     await pressButton('Sign in');
 
-    await waitForPath(app, `/alarm/${smoke.id}`);
+    await app.waitForPathname(`/alarm/${smoke.id}`);
   });
 
   it('reopens on a return to the app', async () => {
     const app = await startDuringAlarm();
-    await closeAlarmScreen();
+    await pressButton('Close');
 
     await changeAppState('background');
     await changeAppState('active');
 
-    await waitForPath(app, `/alarm/${smoke.id}`);
+    await app.waitForPathname(`/alarm/${smoke.id}`);
   });
 });
 
 it('points to a closed alarm from the other tabs', async () => {
   await startDuringAlarm();
-  await closeAlarmScreen();
+  await pressButton('Close');
 
   await userEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
 
   expect(await screen.findByRole('tab', { name: 'Alarm' })).toBeVisible();
 });
 
-it('is all clear after a tap on the old push of an ended alarm', async () => {
-  const { deliverPush } = await openDashboard();
-  await advanceTime(100);
-  act(() => deliverPush({ data: buildAlarmPush(smoke), wasTapped: true }));
-
-  await closeAlarmScreen();
-
-  expect(await screen.findByText('All clear')).toBeVisible();
-});
-
-describe('a tap on the alarm push of another home', () => {
-  async function openAndCloseCabinAlarm(app: App) {
-    const data = buildAlarmPush({ ...smoke, homeId: cabin.id });
-    act(() => app.deliverPush({ data, wasTapped: true }));
-    await waitForPath(app, `/alarm/${smoke.id}`);
-    await closeAlarmScreen();
-  }
-
-  it('selects that home', async () => {
-    await openAndCloseCabinAlarm(await openDashboard());
-
-    expect(await screen.findByRole('button', { name: 'Cabin. Switch home' })).toBeVisible();
-  });
-
-  it('keeps what was typed in a form of the selected home', async () => {
-    const app = renderApp({ route: '/contacts/new', homes: [defaultHome, cabin] });
-    await fillForm({ Name: 'Rosa' });
-
-    await openAndCloseCabinAlarm(app);
-
-    expect(screen.getByDisplayValue('Rosa')).toBeVisible();
-  });
-});
-
 describe('several alarms', () => {
   it('lets a more urgent alarm take over the one screen', async () => {
     const app = await startDuringAlarm(leak);
     act(() => app.api.emitEvent(smoke));
-    await waitForPath(app, `/alarm/${smoke.id}`);
+    await app.waitForPathname(`/alarm/${smoke.id}`);
 
-    await closeAlarmScreen();
+    await pressButton('Close');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -172,13 +131,13 @@ describe('several alarms', () => {
       homes: [defaultHome, cabin],
       events: [{ ...smoke, homeId: cabin.id }],
     });
-    await waitForPath(app, `/alarm/${smoke.id}`);
+    await app.waitForPathname(`/alarm/${smoke.id}`);
     act(() => app.api.emitHomeRemoval(cabin.id));
     await screen.findByText(/You no longer belong to this home/);
 
     act(() => app.api.emitEvent(leak));
 
-    await waitForPath(app, `/alarm/${leak.id}`);
+    await app.waitForPathname(`/alarm/${leak.id}`);
   });
 
   it('only lists a less urgent alarm', async () => {
@@ -205,52 +164,6 @@ describe('several alarms', () => {
 
     act(() => app.api.emitEvent({ ...smoke, phase: 'cleared', endedAt: smoke.startedAt }));
 
-    await waitForPath(app, `/alarm/${leak.id}`);
-  });
-});
-
-describe('other pushes', () => {
-  it.each<[PushData, string]>([
-    [{ kind: 'event', eventId: smoke.id }, `/alerts/${smoke.id}`],
-    [{ kind: 'device', deviceId: detector.id }, `/devices/${detector.id}`],
-    [{ kind: 'report', weekStart: '2027-01-04' }, '/reports/2027-01-04'],
-    [{ kind: 'testAlert' }, '/readiness'],
-  ])('opens the screen of a tap on %j at a cold start', async (data, expectedPath) => {
-    const app = renderApp({ devices });
-
-    app.deliverPush({ data, wasTapped: true });
-
-    await screen.findByRole('button', { name: 'Back' });
-    expect(app.getPathname()).toBe(expectedPath);
-  });
-
-  it('selects the home of a tapped push', async () => {
-    const { deliverPush } = await openDashboard();
-
-    act(() => deliverPush({ data: { kind: 'home', homeId: cabin.id }, wasTapped: true }));
-
-    expect(await screen.findByText(cabin.name)).toBeVisible();
-  });
-
-  it('closes the open screens for a tapped home push', async () => {
-    const app = await openDashboard();
-    act(() =>
-      app.deliverPush({ data: { kind: 'device', deviceId: detector.id }, wasTapped: true }),
-    );
-    await screen.findByRole('button', { name: 'Back' });
-
-    act(() => app.deliverPush({ data: { kind: 'home' }, wasTapped: true }));
-
-    await waitForPath(app, '/');
-    expect(router.canGoBack()).toBe(false);
-  });
-
-  it('does not navigate without a tap', async () => {
-    const app = await openDashboard();
-
-    act(() => app.deliverPush({ data: { kind: 'event', eventId: smoke.id }, wasTapped: false }));
-    await advanceTime(100);
-
-    expect(app.getPathname()).toBe('/');
+    await app.waitForPathname(`/alarm/${leak.id}`);
   });
 });

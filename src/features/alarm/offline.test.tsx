@@ -1,4 +1,4 @@
-import { act, cleanup, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
 
 import { ApiError } from '@/application/services/api-transport';
 import type { DeviceEvent } from '@/models';
@@ -45,7 +45,7 @@ describe('a cold start without a network', () => {
     await runOnlineSession([smoke]);
     startOffline();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Open alarm' }));
+    await pressButton('Open alarm');
 
     expect(await screen.findByRole('button', { name: 'Silence' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Mark resolved' })).toBeDisabled();
@@ -121,11 +121,11 @@ describe('an alarm raised while the socket is down', () => {
   }
 
   it('opens at the next poll', async () => {
-    const { getPathname } = await raiseAlarmInGap();
+    const { waitForPathname } = await raiseAlarmInGap();
 
     await advanceTime(5_000);
 
-    await waitFor(() => expect(getPathname()).toBe(`/alarm/${smoke.id}`));
+    await waitForPathname(`/alarm/${smoke.id}`);
   });
 
   it('opens on reconnection, before the next poll', async () => {
