@@ -13,27 +13,22 @@ import (
 	"larum.app/server/internal/alarm/rules"
 )
 
-// householdSQL returns one rules.Household per home, in a single statement. $1 is the current time
-// and $2 the start of rules.WaterMessageWindow.
+// householdSQL returns one rules.Household per home, with columns in the order of the struct fields.
+// $1 is the current time and $2 the start of rules.WaterMessageWindow.
 const householdSQL = `
-SELECT homes.id, homes.name, homes.address, homes.timezone, homes.escalation_enabled, owners.display_name, (
-    SELECT json_agg(json_build_object(
-        'userId', memberships.user_id,
-        'isAtHome', (presences.at_home AND presences.expires_at > $1) IS true,
-        'airQualityEnabled', preferences.air_quality IS NOT false,
-        'deviceHealthEnabled', preferences.device_health IS NOT false))
+SELECT homes.id, homes.name, homes.address, homes.timezone, homes.escalation_enabled, owners.display_name, ARRAY(
+    SELECT ROW(
+        memberships.user_id, (presences.at_home AND presences.expires_at > $1) IS true,
+        preferences.air_quality IS NOT false, preferences.device_health IS NOT false)
     FROM memberships
     LEFT JOIN presences USING (home_id, user_id)
     LEFT JOIN notification_preferences AS preferences USING (user_id)
     WHERE memberships.home_id = homes.id AND memberships.user_id IS NOT NULL
-), (
-    SELECT json_agg(json_build_object(
-        'id', contacts.id, 'name', contacts.name, 'phone', contacts.phone, 'email', contacts.email,
-        'hazards', contacts.hazards,
-        'waterMessageDeviceIds', ARRAY(
-            SELECT events.device_id FROM deliveries JOIN events ON events.id = deliveries.event_id
-            WHERE deliveries.contact_id = contacts.id AND deliveries.created_at > $2
-                AND deliveries.fallback_for IS NULL AND events.type IN ('leak', 'freeze'))))
+), ARRAY(
+    SELECT ROW(contacts.id, contacts.name, contacts.phone, contacts.email, contacts.hazards, ARRAY(
+        SELECT events.device_id FROM deliveries JOIN events ON events.id = deliveries.event_id
+        WHERE deliveries.contact_id = contacts.id AND deliveries.created_at > $2
+            AND deliveries.fallback_for IS NULL AND events.type IN ('leak', 'freeze')))
     FROM contacts WHERE contacts.home_id = homes.id
 )
 FROM homes JOIN users AS owners ON owners.id = homes.owner_id`

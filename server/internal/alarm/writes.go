@@ -40,11 +40,12 @@ func writeTransitions(ctx context.Context, db postgres.DB, transitions Transitio
 	for _, household := range households {
 		messages = append(messages, household.AddressNotices(noticesByHome[household.HomeID], now)...)
 	}
+	wakeUps, err := notification.InsertMessages(ctx, db, messages)
 	return errors.Join(
+		err,
 		device.UpdateCheckIns(ctx, db, checkIns, now),
 		device.InsertReadings(ctx, db, readings),
-		change.Publish(ctx, db, changes...),
-		notification.QueueMessages(ctx, db, messages...),
+		change.Publish(ctx, db, append(wakeUps, changes...)...),
 	)
 }
 

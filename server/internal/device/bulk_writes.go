@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 
 	"larum.app/server/internal/airquality"
 	"larum.app/server/internal/episode"
@@ -104,14 +103,14 @@ func UpdateCheckIns(ctx context.Context, db postgres.DB, devices []*Facts, seenA
 }
 
 type readingColumns struct {
-	deviceID                 []pgtype.UUID
+	deviceID                 []uuid.UUID
 	at                       []*time.Time
 	tempC, humidityPct       []*float64
 	tvocPpb, co2eqPpm, coPpm []*int
 }
 
 func (c *readingColumns) appendRow(deviceID uuid.UUID, at *time.Time, measurements airquality.Measurements) {
-	c.deviceID = append(c.deviceID, pgtype.UUID{Bytes: deviceID, Valid: true})
+	c.deviceID = append(c.deviceID, deviceID)
 	c.at = append(c.at, at)
 	c.tempC = append(c.tempC, measurements.TempC)
 	c.humidityPct = append(c.humidityPct, measurements.HumidityPct)

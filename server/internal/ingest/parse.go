@@ -81,9 +81,10 @@ func parseMessage(raw *api.DeviceMessage, now time.Time) (*rules.Message, error)
 
 // parseTimestamp returns now for an implausible ts. An old reading keeps its ts, which discards it.
 func parseTimestamp(raw *api.DeviceMessage, now time.Time) time.Time {
-	ts, err := time.Parse(time.RFC3339, decodeString(raw.TS))
+	var ts time.Time
+	isReadable := ts.UnmarshalJSON(raw.TS) == nil && !ts.IsZero()
 	isTooOld := now.Sub(ts) > rules.MaxMessageAge && raw.Type != api.DeviceMessageTypeReading
-	if err != nil || isTooOld || ts.Sub(now) > maxClockLead {
+	if !isReadable || isTooOld || ts.Sub(now) > maxClockLead {
 		ts = now
 	}
 	// PostgreSQL stores microseconds, and a repeated ts must equal the stored one.

@@ -27,20 +27,28 @@ type Email struct {
 	HomeID  *uuid.UUID
 }
 
-// QueueMessages stores messages in the transaction of db, and wakes the workers when it commits. A
-// message that a recipient already has for the same Event is skipped.
+// QueueMessages stores messages in the transaction of db, and wakes the workers when it commits.
 func QueueMessages(ctx context.Context, db postgres.DB, messages ...Message) error {
-	var wakeUps []change.Change
+	wakeUps, err := InsertMessages(ctx, db, messages)
+	if err != nil {
+		return err
+	}
+	return change.Publish(ctx, db, wakeUps...)
+}
+
+// InsertMessages is QueueMessages for a caller that publishes wakeUps with changes of its own. A
+// message that a recipient already has for the same Event is skipped.
+func InsertMessages(ctx context.Context, db postgres.DB, messages []Message) (wakeUps []change.Change, err error) {
 	for _, message := range messages {
 		if err := notificationdb.New(db).InsertDelivery(ctx, message); err != nil {
-			return fmt.Errorf("insert %s delivery: %w", message.Channel, err)
+			return nil, fmt.Errorf("insert %s delivery: %w", message.Channel, err)
 		}
 		key := string(message.Channel)
 		if !slices.ContainsFunc(wakeUps, func(wakeUp change.Change) bool { return wakeUp.Key == key }) {
 			wakeUps = append(wakeUps, change.Change{Kind: change.KindDeliveryQueued, Key: key})
 		}
 	}
-	return change.Publish(ctx, db, wakeUps...)
+	return wakeUps, nil
 }
 
 // QueueEmail stores email in the transaction of db.

@@ -46,6 +46,7 @@ func OpenPool(ctx context.Context, databaseURL string, maxConnections int32) (*p
 	config.MaxConns = maxConnections
 	maps.Copy(config.ConnConfig.RuntimeParams, keepaliveSettings)
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name:  "timestamptz",
 			OID:   pgtype.TimestamptzOID,

@@ -32,18 +32,21 @@ type Household struct {
 
 // Member is an active member. IsAtHome is false if the presence is away or unknown.
 type Member struct {
-	UserID              uuid.UUID `json:"userId"`
-	IsAtHome            bool      `json:"isAtHome"`
-	AirQualityEnabled   bool      `json:"airQualityEnabled"`
-	DeviceHealthEnabled bool      `json:"deviceHealthEnabled"`
+	UserID              uuid.UUID
+	IsAtHome            bool
+	AirQualityEnabled   bool
+	DeviceHealthEnabled bool
 }
 
 // Contact is an emergency contact.
 type Contact struct {
-	api.Contact
-
+	ID      uuid.UUID
+	Name    string
+	Phone   *string
+	Email   *string
+	Hazards []api.Hazard
 	// WaterMessageDeviceIDs has the device of each leak or freeze message in the last WaterMessageWindow.
-	WaterMessageDeviceIDs []uuid.UUID `json:"waterMessageDeviceIds"`
+	WaterMessageDeviceIDs []uuid.UUID
 }
 
 // AddressNotices decides who gets which message for the notices of one transaction.

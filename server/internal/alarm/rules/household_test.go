@@ -16,9 +16,9 @@ func newHousehold() *Household {
 	return &Household{
 		Name: "Maple House", Address: new("14 Maple Street"), Timezone: "America/New_York", OwnerName: "Alex", EscalationEnabled: true,
 		Members: []Member{{UserID: memberID, AirQualityEnabled: true, DeviceHealthEnabled: true}},
-		Contacts: []Contact{{Contact: api.Contact{
+		Contacts: []Contact{{
 			Name: "Rosa", Phone: new("+12025550142"), Hazards: []api.Hazard{api.HazardSmoke, api.HazardLeak},
-		}}},
+		}},
 	}
 }
 
