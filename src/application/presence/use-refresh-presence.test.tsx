@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
 import { sampleHomeCoordinates, standInLocation } from '@dev/stand-ins/location';
+import { changeAppState } from '@dev/testing/change-app-state';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 
 const REPORT_ROUTE = 'PUT /v1/homes/{homeId}/presence';
@@ -86,4 +88,35 @@ it('claims no geofence if monitoring fails to start', async () => {
   const app = renderApp({ services: { location: { ...standInLocation, setGeofences } } });
 
   await waitForReport(app, { atHome: true, hasGeofence: false });
+});
+
+describe('in the background', () => {
+  afterEach(() => {
+    AppState.currentState = 'active';
+  });
+
+  it('reports nothing until a start comes to the foreground', async () => {
+    AppState.currentState = 'background';
+    const app = renderApp();
+    await advanceTime(1_000);
+    expect(app.api.listRequests(REPORT_ROUTE)).toEqual([]);
+
+    await changeAppState('active');
+
+    await waitForReport(app, { atHome: true });
+  });
+
+  it('reports nothing for a fix that times out', async () => {
+    const getFix = jest.fn(
+      () =>
+        new Promise<never>((_, reject) => setTimeout(() => reject(new Error('timeout')), 5_000)),
+    );
+    const { api } = renderApp({ services: { location: { ...standInLocation, getFix } } });
+    await waitFor(() => expect(getFix).toHaveBeenCalled());
+
+    await changeAppState('background');
+    await advanceTime(5_000);
+
+    expect(api.listRequests(REPORT_ROUTE)).toEqual([]);
+  });
 });

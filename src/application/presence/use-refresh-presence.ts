@@ -1,4 +1,5 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
 
 import { classifyFix } from './classify-fix';
 import { useHomesQuery } from '../queries/home-queries';
@@ -59,7 +60,8 @@ export function useRefreshPresence(homeId?: string): boolean {
       // Approximate location stops the geofence, so an earlier "home" would outlast a departure.
       return verdict === 'undecided' && permission.accuracy === 'approximate' ? 'unknown' : verdict;
     } catch {
-      return 'unknown';
+      // Suspending the app fails a pending fix, which must not overwrite the geofence's report.
+      return AppState.currentState === 'background' ? 'undecided' : 'unknown';
     }
   }
 

@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { buildAlarm, buildDevice, buildEvent, defaultHome } from '@dev/in-memory-api/builders';
 import { buildAlarmPush } from '@dev/testing/build-push';
+import { changeAppState } from '@dev/testing/change-app-state';
 import { fillForm } from '@dev/testing/fill-form';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
 import { pressButton } from '@dev/testing/user-actions';
@@ -24,13 +24,6 @@ async function startDuringAlarm(event = smoke) {
   const app = renderApp({ devices, events: [event] });
   await app.waitForPathname(`/alarm/${event.id}`);
   return app;
-}
-
-async function changeAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  const subscriptions = [...jest.mocked(AppState.addEventListener).mock.calls];
-  act(() => subscriptions.forEach(([, listener]) => listener(state)));
-  await advanceTime(100);
 }
 
 describe('opening by itself', () => {

@@ -9,6 +9,7 @@ import { useLiveUpdates } from '@/application/realtime/use-live-updates';
 import { useServices } from '@/application/services';
 import { restoreSession } from '@/application/session';
 import { useConnectivityTracking } from '@/application/use-connectivity-tracking';
+import { useIsInForeground } from '@/application/use-is-in-foreground';
 import { useSessionRenewal } from '@/application/use-session-renewal';
 import { colors, ToastHost } from '@/design-system';
 import { AlertRouter } from '@/features/alarm/alert-router';
@@ -38,11 +39,14 @@ export function RootLayout() {
   const stackOptions = useStackOptions();
   useConnectivityTracking();
 
+  // iOS starts the app in the background for a geofence crossing, even while the keychain is locked.
+  const isRestoring = status === 'restoring';
+  const shouldRestore = useIsInForeground() && isRestoring;
   useEffect(() => {
-    void restoreSession(services).finally(hideSplashScreen);
-  }, [services]);
+    if (shouldRestore) void restoreSession(services).finally(hideSplashScreen);
+  }, [shouldRestore, services]);
 
-  if (status === 'restoring') return null;
+  if (isRestoring) return null;
   const isSignedIn = status === 'signedIn';
 
   return (
