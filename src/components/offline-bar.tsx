@@ -10,9 +10,14 @@ export function OfflineBar() {
   if (!useIsOffline()) return null;
 
   return (
-    <View role="alert" aria-live="polite" style={styles.bar}>
+    <View accessible role="alert" aria-live="polite" style={styles.bar}>
       <Icon icon={WifiOff} size={sizes.iconSmall} color={tones.warning.accent} />
-      <Text variant="label" color={tones.warning.accent} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="label"
+        color={tones.warning.accent}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
         {t('common.offline')}
       </Text>
     </View>
@@ -28,4 +33,5 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     backgroundColor: tones.warning.tint,
   },
+  label: { flexShrink: 1 },
 });

@@ -35,7 +35,7 @@ function MessageBubble({ homeId, hazard }: { homeId: string; hazard: Hazard }) {
 
   if (data) {
     return (
-      <View aria-live="polite" style={styles.bubble}>
+      <View accessible aria-live="polite" style={styles.bubble}>
         <Text color={colors.text}>{data.body}</Text>
       </View>
     );

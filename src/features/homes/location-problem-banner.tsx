@@ -2,6 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/application/services';
+import { useAnnouncement } from '@/application/use-announcement';
 import { Banner } from '@/design-system';
 
 import type { LocationProblem } from './locate-home';
@@ -14,12 +15,14 @@ export function LocationProblemBanner({ problem }: { problem: LocationProblem })
     label: t('homes.location.settings'),
     onPress: () => void phone.openSettings(),
   };
+  const title = t(`homes.location.problems.${problem}.title`);
+  useAnnouncement(title);
 
   return (
     <Banner
       tone="warning"
       icon={MapPinOff}
-      title={t(`homes.location.problems.${problem}.title`)}
+      title={title}
       message={t(`homes.location.problems.${problem}.${HomeMap ? 'withMap' : 'withoutMap'}`)}
       action={needsSettings ? settingsAction : undefined}
     />
