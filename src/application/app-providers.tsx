@@ -17,7 +17,8 @@ export function AppProviders({ services, children }: { services: Services; child
     <ServicesContext value={services}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <GestureHandlerRootView>
-          <KeyboardProvider>{children}</KeyboardProvider>
+          {/* Preloading focuses a hidden field on iOS, even at a start into an alarm. */}
+          <KeyboardProvider preload={false}>{children}</KeyboardProvider>
         </GestureHandlerRootView>
       </PersistQueryClientProvider>
     </ServicesContext>
