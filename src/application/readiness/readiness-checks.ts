@@ -1,3 +1,4 @@
+import { isUnreliable } from '@/components/device-problems';
 import type { Contact, DeliveryChannels, Device } from '@/models';
 
 import type { LocationPermission } from '../services/location';
@@ -73,10 +74,6 @@ function checkPresence({ locationPermission }: ReadinessInput): Finding['result'
   if (accuracy === 'approximate') return 'locationApproximate';
   if (background === 'undetermined') return 'backgroundUndetermined';
   return background === 'denied' ? 'backgroundDenied' : 'ready';
-}
-
-function isUnreliable({ problems }: Device): boolean {
-  return problems.some(({ kind }) => ['fault', 'testFailed', 'endOfLife'].includes(kind));
 }
 
 function checkDevices({ devices }: ReadinessInput): Finding {

@@ -119,7 +119,7 @@ export const readiness = {
     },
     devicesUnreliable: {
       risk: 'A device may miss a hazard',
-      detail: 'Faulty or too old: {{names}}',
+      detail: 'Needs checking: {{names}}',
       badge: 'Check',
       instruction: 'The device’s page says what’s wrong.',
     },

@@ -3,9 +3,9 @@ import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useAirConfidence } from '@/application/use-air-confidence';
 import { useNow } from '@/application/use-now';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
+import { useDeviceConfidence } from '@/components/air/use-device-confidence';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { Card, IconDisc, ListRow, sizes } from '@/design-system';
 import type { Device } from '@/models';
@@ -14,7 +14,7 @@ import { getAirTile } from './air-tile-view-model';
 
 /** The air in the home's worst room. */
 export function AirTile({ device }: { device: Device }) {
-  const { canSayGood } = useAirConfidence(device.homeId);
+  const { canSayGood } = useDeviceConfidence(device);
   const reading = useLatestReading(device);
   const unit = useTemperatureUnit();
   const { tone, ...text } = getAirTile({ room: device.room, reading, canSayGood, unit }, useNow());

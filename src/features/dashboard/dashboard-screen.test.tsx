@@ -129,6 +129,15 @@ it('updates the air tile from a live reading', async () => {
   expect(await screen.findByText('Poor air in the Bedroom')).toBeVisible();
 });
 
+it('does not call the air of a faulty monitor good', async () => {
+  const monitor = buildDevice('coIaq', { latestReading: buildReading() });
+  renderApp({ devices: [{ ...monitor, problems: [{ kind: 'fault', deviceId: monitor.id }] }] });
+
+  await screen.findByText('Needs attention');
+
+  expect(screen.getByText('Air in the Bedroom')).toBeVisible();
+});
+
 it('suggests air monitors to a home without one', async () => {
   renderApp({ devices: [smokeAlarm] });
 
