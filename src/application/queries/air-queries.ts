@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { WeeklyReportList } from '@/models';
+import { useIsSignedIn } from '@/store/session-store';
 
 import { useApi } from '../use-api';
 import { usePremiumApi } from '../use-premium-api';
@@ -17,6 +18,7 @@ export function useAirScalesQuery() {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
+    enabled: useIsSignedIn(),
     staleTime: millisecondsInHour,
     queryKey: [...airQueryKey, 'scales'],
     queryFn: () => api.sendRequest('GET /v1/air-scales', {}),

@@ -34,6 +34,15 @@ it('does not assume that a user with unknown presence is away', () => {
   });
 });
 
+it.each([
+  [69, 'Open windows and doors'],
+  [70, 'Get everyone into fresh air now'],
+])('advises for a CO warning at %i ppm: "%s"', (coPpm, expectedStep) => {
+  const { guidance } = getView({ type: 'coElevated', coPpm }, { atHome: true, highCoPpm: 70 });
+
+  expect(guidance).toMatchObject({ steps: expect.arrayContaining([expectedStep]) });
+});
+
 it('never says that nobody is home', () => {
   expect(JSON.stringify(alarmTexts)).not.toMatch(/nobody|no one|empty/i);
 });

@@ -28,6 +28,8 @@ export interface AlarmContext {
   address?: string;
   /** The name of the alarm's home, if the user has another home selected. */
   otherHomeName?: string;
+  /** The lowest CO level in the server's `high` band. */
+  highCoPpm?: number;
   userId?: string;
   timeline: TimelineEntry[];
 }
@@ -105,7 +107,10 @@ function getCountdown(alarm: Alarm, context: AlarmContext): Guidance {
   };
 }
 
-function getSteps({ type }: Alarm, { atHome, address }: AlarmContext): Guidance {
+function getSteps(alarm: Alarm, { atHome, address, highCoPpm = Infinity }: AlarmContext): Guidance {
+  // A device can take an hour to sound at a level that already calls for leaving.
+  const isHighCo = alarm.type === 'coElevated' && (alarm.coPpm ?? 0) >= highCoPpm;
+  const type = isHighCo ? 'co' : alarm.type;
   const knownPresence = atHome ? 'home' : 'away';
   const presence = typeof atHome === 'boolean' ? knownPresence : 'unknown';
   const options = { returnObjects: true, address: address ?? t('alarm.yourHome') } as const;

@@ -3,6 +3,7 @@ import { use } from 'react';
 
 import { useRefreshPresence } from '@/application/presence/use-refresh-presence';
 import { useUserQuery } from '@/application/queries/account-queries';
+import { useAirScalesQuery } from '@/application/queries/air-queries';
 import {
   useEventQuery,
   useOpenAlarmsQuery,
@@ -58,6 +59,7 @@ export function useAlarmData(eventId: string) {
     atHome,
     address: home?.address ?? pushedAlarm?.homeAddress,
     otherHomeName: home === selectedHome ? undefined : home?.name,
+    highCoPpm: useAirScalesQuery().data?.coPpm.upper,
     userId,
     timeline,
   };
