@@ -1,5 +1,5 @@
-import { isUnreliable } from '@/components/device-problems';
 import type { Contact, DeliveryChannels, Device } from '@/models';
+import { isUnreliable } from '@/models/device-problems';
 
 import type { LocationPermission } from '../services/location';
 import type { PushPermission } from '../services/push-notifications';
