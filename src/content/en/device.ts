@@ -127,6 +127,7 @@ export const device = {
   test: {
     action: 'Test alarm',
     busy: 'Testing…',
+    firstTest: 'Run a first test to be sure it works.',
     waiting: 'Waiting for the result · {{seconds}} s',
     confirm: {
       title: 'This will be loud',

@@ -8,7 +8,7 @@ import { spacing, StatusLabel, Text, tones, useStackedLayout } from '@/design-sy
 import type { Device } from '@/models';
 
 import { CoLevel } from './co-level';
-import { getHeadline, getStatusLine } from './headline-view-model';
+import { getHeadline, getLightTone, getStatusLine } from './headline-view-model';
 
 interface HeroProps {
   device: Device;
@@ -18,11 +18,16 @@ interface HeroProps {
 /** For a device whose only hazard is carbon monoxide, the live level is the verdict. */
 export function CoHero({ device, freshness }: HeroProps) {
   const { label, tone } = getStatusLine(device, freshness, useNow());
+  const reading = useLatestReading(device);
   const isStacked = useStackedLayout();
 
   return (
     <View style={styles.coHero}>
-      <DeviceIllustration model={device.model} size={isStacked ? 72 : 108} tone={tone} />
+      <DeviceIllustration
+        model={device.model}
+        size={isStacked ? 72 : 108}
+        tone={getLightTone(tone, reading)}
+      />
       <View style={styles.level}>
         <StatusLabel label={label} color={tones[tone].accent} />
         <CoLevel device={device} isCurrent={freshness === 'current'} />
@@ -38,7 +43,11 @@ export function VerdictHero({ device, freshness }: HeroProps) {
 
   return (
     <View style={styles.verdictHero}>
-      <DeviceIllustration model={device.model} size={isStacked ? 88 : 128} tone={tone} />
+      <DeviceIllustration
+        model={device.model}
+        size={isStacked ? 88 : 128}
+        tone={getLightTone(tone, reading)}
+      />
       <Text role="heading" variant="title" align="center">
         {getHeadline(device, reading, freshness)}
       </Text>

@@ -1,6 +1,6 @@
 import { buildDevice, buildReading } from '@dev/in-memory-api/builders';
 
-import { getHeadline, getStatusLine } from './headline-view-model';
+import { getHeadline, getLightTone, getStatusLine } from './headline-view-model';
 
 const smokeAlarm = buildDevice('smokeCo');
 
@@ -36,6 +36,10 @@ it('does not rule out carbon monoxide at 1 ppm', () => {
   const reading = buildReading({ coPpm: 1, coBand: 'low' });
 
   expect(getHeadline(smokeAlarm, reading, 'current')).toBe('Carbon monoxide detected');
+});
+
+it('does not light the illustration green at 1 ppm', () => {
+  expect(getLightTone('good', buildReading({ coPpm: 1, coBand: 'low' }))).toBe('warning');
 });
 
 it('joins the status and the age of the last check-in', () => {

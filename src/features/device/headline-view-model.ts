@@ -1,10 +1,12 @@
 import { t } from 'i18next';
 
 import type { Freshness } from '@/application/use-freshness';
+import { coBandTones } from '@/components/band-tones';
 import { hasProblem, isUnreliable } from '@/components/device-problems';
 import { getDeviceStatus } from '@/components/device-status';
 import { joinDetails } from '@/content/format-text';
 import { formatAge, formatTimeOrDate } from '@/content/format-time';
+import type { Tone } from '@/design-system';
 import type { Device, Reading } from '@/models';
 
 /** The verdict for a device that is not alarming. It rules hazards out only on current data. */
@@ -40,4 +42,10 @@ export function getStatusLine(device: Device, freshness: Freshness, now: Date) {
   const isCurrent = freshness === 'current';
   const { label, tone } = getDeviceStatus(device, isCurrent);
   return { label: joinDetails(label, describeCheckIn(device, isCurrent, now)), tone };
+}
+
+/** The colour of the illustration's light. Any carbon monoxide overrides `statusTone`. */
+export function getLightTone(statusTone: Tone, reading: Reading | undefined): Tone {
+  const coBand = reading?.coBand ?? 'none';
+  return coBand === 'none' ? statusTone : coBandTones[coBand];
 }

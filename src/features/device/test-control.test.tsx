@@ -31,6 +31,12 @@ it.each([
   expect(getTestButton()).toBeDisabled();
 });
 
+it('suggests a first test for a new device', async () => {
+  renderApp(options);
+
+  expect(await screen.findByText(/^Run a first test/)).toBeVisible();
+});
+
 it('is disabled until presence is refreshed', async () => {
   renderApp(options).api.hangRoute('PUT /v1/homes/{homeId}/presence');
   await screen.findByText('No smoke or CO');

@@ -1,4 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Info from 'lucide-react-native/icons/info';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { useKeepAwake } from '@/application/use-keep-awake';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { CountdownBar } from '@/components/countdown-bar';
 import { TestBlockerNote } from '@/components/test-blocker-note';
-import { Banner, Button } from '@/design-system';
+import { Banner, Button, Note } from '@/design-system';
 import type { Device } from '@/models';
 
 import { useTestController } from './use-test-controller';
@@ -29,6 +30,8 @@ export function TestControl({ device }: { device: Device }) {
   const { t } = useTranslation();
   const { blocker, outcome, isTesting, isConfirming, setIsConfirming, startTest } =
     useTestController(device);
+  const isFirstTestDue =
+    !device.lastTest && device.level === 'good' && !blocker && !isTesting && !outcome;
 
   return (
     <>
@@ -42,6 +45,7 @@ export function TestControl({ device }: { device: Device }) {
         />
       )}
       {blocker && !isTesting && <TestBlockerNote blocker={blocker} />}
+      {isFirstTestDue && <Note icon={Info} text={t('device.test.firstTest')} />}
       <Button
         variant="secondary"
         icon={BellRing}
