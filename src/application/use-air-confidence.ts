@@ -1,8 +1,8 @@
 import type { Hazard } from '@/models';
 import { isHazard } from '@/models/hazard';
 
+import { useOpenAlarms } from './alarm/use-open-alarms';
 import { useDevicesQuery } from './queries/device-queries';
-import { useOpenAlarmsQuery } from './queries/event-queries';
 import { useCoDetection, type CoDetection } from './use-co-detection';
 import { useFreshness, type Freshness } from './use-freshness';
 
@@ -26,11 +26,13 @@ export function useAirConfidence(homeId: string): AirConfidence {
   const devices = devicesQuery.data ?? [];
   const freshness = useFreshness(devicesQuery);
   const coDetection = useCoDetection(homeId);
-  const { data: alarms = [] } = useOpenAlarmsQuery();
+  const alarms = useOpenAlarms();
 
   const alarmHazards = alarms
     .filter((alarm) => alarm.homeId === homeId)
-    .flatMap(({ id, type, room }) => (isHazard(type) ? [{ hazard: type, room, eventId: id }] : []));
+    .flatMap(({ id, type, room = '' }) =>
+      isHazard(type) ? [{ hazard: type, room, eventId: id }] : [],
+    );
   const deviceHazards = devices.flatMap(({ room, problems }) =>
     problems.flatMap(({ hazard, eventId }) => (hazard ? [{ hazard, room, eventId }] : [])),
   );
