@@ -20,6 +20,9 @@ const (
 	MaxNameLength = 40
 	// maxEmailLength is the longest address, in bytes, that SMTP can carry.
 	maxEmailLength = 254
+
+	zeroWidthSpace = '\u200b'
+	byteOrderMark  = '\ufeff'
 )
 
 var (
@@ -30,7 +33,7 @@ var (
 // NormalizeText composes value to NFC, trims it and reduces each run of white space, line breaks
 // included, to one space. The result may be empty. maxLength counts characters.
 func NormalizeText(field, value string, maxLength int) (string, error) {
-	text := norm.NFC.String(strings.Join(strings.Fields(value), " "))
+	text := norm.NFC.String(strings.Join(strings.Fields(removeLayoutMarks(value)), " "))
 	if strings.ContainsFunc(text, unicode.IsControl) {
 		return "", apperror.NewForField(api.ErrorCodeInvalidCharacters, field, "contains a control character")
 	}
@@ -98,6 +101,17 @@ func NormalizeCode(value string) string {
 		}
 		return unicode.ToUpper(character)
 	}, norm.NFKC.String(value))
+}
+
+// removeLayoutMarks removes zero-width spaces and direction controls. An unclosed direction override in
+// a name would reverse the rest of an alarm message. Joiners stay, because scripts and emoji need them.
+func removeLayoutMarks(value string) string {
+	return strings.Map(func(character rune) rune {
+		if character == zeroWidthSpace || character == byteOrderMark || unicode.Is(unicode.Bidi_Control, character) {
+			return -1
+		}
+		return character
+	}, value)
 }
 
 // isInvisible also matches the direction marks and zero-width spaces that come with pasted text.

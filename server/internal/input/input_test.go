@@ -40,6 +40,14 @@ func TestNameIsTrimmedComposedAndKeptOnOneLine(t *testing.T) {
 	})
 }
 
+func TestPastedNameLosesDirectionControlsAndZeroWidthSpaces(t *testing.T) {
+	assertNormalized(t, input.NormalizeName, map[string]string{
+		"\u202aRosa\u202c":  "Rosa",
+		"Kitchen\u202e":     "Kitchen",
+		"\ufeffHall \u200b": "Hall",
+	})
+}
+
 func TestNameLengthCountsCharacters(t *testing.T) {
 	longestName := strings.Repeat("家", 40)
 
