@@ -7,8 +7,8 @@ import (
 	"log/slog"
 	"net/netip"
 	"net/url"
+	"strings"
 
-	"github.com/caarlos0/env/v11"
 	"golang.org/x/crypto/bcrypt"
 )
 
@@ -63,23 +63,24 @@ type Config struct {
 	BcryptCost int
 }
 
-// Parse reads and validates every setting from environment, and reports all problems at once.
+// Parse reads and validates every setting from environment.
 func Parse(environment map[string]string) (Config, error) {
-	config := Config{BcryptCost: bcrypt.DefaultCost}
-	if err := env.ParseWithOptions(&config, env.Options{Environment: environment}); err != nil {
+	config, err := parseVariables[Config](environment)
+	if err != nil {
 		return Config{}, err
 	}
+	config.BcryptCost = bcrypt.DefaultCost
 	return config, config.validate()
 }
 
 // ParseDatabase reads only the database settings from environment.
 func ParseDatabase(environment map[string]string) (Database, error) {
-	return env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+	return parseVariables[Database](environment)
 }
 
 // ParseFactory reads and validates only DEVICE_MASTER_KEY from environment.
 func ParseFactory(environment map[string]string) (Factory, error) {
-	factory, err := env.ParseAsWithOptions[Factory](env.Options{Environment: environment})
+	factory, err := parseVariables[Factory](environment)
 	if err != nil {
 		return Factory{}, err
 	}
@@ -114,6 +115,10 @@ func (c Config) validate() error {
 func validateSecret(name, value string) error {
 	if len(value) < minSecretBytes {
 		return fmt.Errorf("%s has %d bytes, expected at least %d", name, len(value), minSecretBytes)
+	}
+	// A line break from a secret file would silently derive keys that differ from those of the factory.
+	if value != strings.TrimSpace(value) {
+		return fmt.Errorf("%s starts or ends with white space", name)
 	}
 	return nil
 }

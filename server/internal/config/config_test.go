@@ -47,6 +47,9 @@ func TestErrorNamesInvalidVariable(t *testing.T) {
 		{"PUSH_WEBHOOK_URL", "https://push.larum.test", "WEBHOOK_SECRET has 0 bytes"},
 		{"SMS_WEBHOOK_URL", "sms.larum.test", "SMS_WEBHOOK_URL is not an http or https URL"},
 		{"AUTH_RATE_LIMIT_PER_MINUTE", "0", "AUTH_RATE_LIMIT_PER_MINUTE is 0"},
+		{"DEVICE_MASTER_KEY", strings.Repeat("d", 32) + "\n", "DEVICE_MASTER_KEY starts or ends with white space"},
+		{"DATABASE_MAX_CONNECTIONS", "ten", "DATABASE_MAX_CONNECTIONS is malformed"},
+		{"TRUSTED_PROXIES", "127.0.0.1", "TRUSTED_PROXIES is malformed"},
 		{"S3_BUCKET", "clips", "S3_ACCESS_KEY_ID"},
 	}
 	for _, testCase := range testCases {
@@ -56,4 +59,11 @@ func TestErrorNamesInvalidVariable(t *testing.T) {
 			assert.ErrorContains(t, err, testCase.expected)
 		})
 	}
+}
+
+func TestListIgnoresSpacesAroundCommas(t *testing.T) {
+	settings, err := parseWith("CORS_ALLOWED_ORIGINS", "https://a.larum.test , https://b.larum.test")
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"https://a.larum.test", "https://b.larum.test"}, settings.CORSAllowedOrigins)
 }
