@@ -44,6 +44,10 @@ func NewRunner(lockPool *pgxpool.Pool, logger *slog.Logger, registerer prometheu
 		Name: "larum_job_failures_total",
 		Help: "Scheduled job runs that returned an error.",
 	}, []string{"name"})
+	for _, job := range jobs {
+		// A counter that first appears at 1 shows no increase.
+		failureCount.WithLabelValues(job.Name)
+	}
 	return &Runner{lockPool: lockPool, logger: logger, jobs: jobs, failureCount: failureCount}
 }
 

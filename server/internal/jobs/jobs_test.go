@@ -50,6 +50,10 @@ func TestScheduledRunIsSkippedWhileAnotherInstanceRunsJob(t *testing.T) {
 	assert.Equal(t, 1, runCount)
 }
 
+func TestFailureCounterStartsAtZero(t *testing.T) {
+	assert.Zero(t, testutil.ToFloat64(newSweepRunner(nil, nil).failureCount))
+}
+
 func TestSchedulerCountsFailureAndRunsJobAgain(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	defer cancel()
