@@ -4,6 +4,7 @@ package account
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -59,11 +60,8 @@ func (s *Service) SignUp(ctx context.Context, request api.SignUpRequest) (api.Se
 
 // GetUser returns one user.
 func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (api.User, error) {
-	user, err := accountdb.New(s.pool).GetUser(ctx, userID)
-	if err != nil {
-		return api.User{}, fmt.Errorf("get user %s: %w", userID, err)
-	}
-	return convertUser(user), nil
+	user, err := s.getUserRow(ctx, userID)
+	return convertUser(user), err
 }
 
 // UpdateUser changes the display name.
@@ -80,35 +78,16 @@ func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update api.U
 	return convertUser(user), nil
 }
 
-// DeleteUser deletes a user with the homes that the user owns and the invitations to the user.
-func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID, password string) error {
-	user, err := s.verifyPassword(ctx, userID, "password", password)
-	if err != nil {
-		return err
+// getUserRow refuses a user who was deleted after the request was authenticated.
+func (s *Service) getUserRow(ctx context.Context, userID uuid.UUID) (accountdb.User, error) {
+	user, err := accountdb.New(s.pool).GetUser(ctx, userID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return user, errUnauthenticated
 	}
-	return pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		queries := accountdb.New(tx)
-		homeIDs, err := queries.ListHomeIDs(ctx, userID)
-		if err != nil {
-			return fmt.Errorf("list homes of user %s: %w", userID, err)
-		}
-		if err := publishChanges(ctx, tx, homeIDs, change.NewHomeChanged); err != nil {
-			return err
-		}
-		if err := revokeSessions(ctx, tx, userID, uuid.Nil); err != nil {
-			return err
-		}
-		if err := queries.DeleteInvitationsTo(ctx, user.Email); err != nil {
-			return fmt.Errorf("delete invitations to user %s: %w", userID, err)
-		}
-		if err := queries.LockDevices(ctx, userID); err != nil {
-			return fmt.Errorf("lock devices of user %s: %w", userID, err)
-		}
-		if err := queries.DeleteOwnedHomes(ctx, userID); err != nil {
-			return fmt.Errorf("delete homes of user %s: %w", userID, err)
-		}
-		return queries.DeleteUser(ctx, userID)
-	})
+	if err != nil {
+		return user, fmt.Errorf("get user %s: %w", userID, err)
+	}
+	return user, nil
 }
 
 func publishChanges(ctx context.Context, tx pgx.Tx, ids []uuid.UUID, newChange func(uuid.UUID) change.Change) error {

@@ -127,3 +127,17 @@ func TestDeletingMembersNeverFailsConcurrentAlarm(t *testing.T) {
 		home.Clock.Advance(time.Minute)
 	}
 }
+
+func TestDeletingReadingsOfMemberDoesNotBlockAlarmInAnotherHome(t *testing.T) {
+	home := apptest.StartHousehold(t, api.DeviceModelSmokeCo)
+	member := home.AddMember(t, home.Owner, home.HomeID)
+	home.PairDevice(t, member, member.CreateHome(t).ID, api.DeviceModelCoIaq)
+	unlockReadings := home.LockTable(t, "readings")
+	deletion := apptest.StartRequest(func() apptest.Response { return deleteUser(t, member, apptest.Password) })
+	home.WaitForBlockedStatement(t)
+
+	home.Device.SendAlarm(t, api.HazardSmoke)
+
+	unlockReadings()
+	(<-deletion).RequireSuccess(t)
+}

@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/crypto/bcrypt"
+	"golang.org/x/text/unicode/norm"
 
 	"larum.app/server/api"
 	"larum.app/server/internal/access"
@@ -51,9 +52,9 @@ func replacePassword(
 }
 
 func (s *Service) verifyPassword(ctx context.Context, userID uuid.UUID, field, password string) (accountdb.User, error) {
-	user, err := accountdb.New(s.pool).GetUser(ctx, userID)
+	user, err := s.getUserRow(ctx, userID)
 	if err != nil {
-		return user, fmt.Errorf("get user %s: %w", userID, err)
+		return user, err
 	}
 	if !matchesPassword(user, password) {
 		return user, apperror.NewForField(api.ErrorCodeWrongPassword, field, "does not match the account")
@@ -61,7 +62,8 @@ func (s *Service) verifyPassword(ctx context.Context, userID uuid.UUID, field, p
 	return user, nil
 }
 
-func (s *Service) hashNewPassword(field, password string) ([]byte, error) {
+func (s *Service) hashNewPassword(field, typedPassword string) ([]byte, error) {
+	password := normalizePassword(typedPassword)
 	if utf8.RuneCountInString(password) < minPasswordLength {
 		return nil, apperror.NewForField(api.ErrorCodePasswordTooShort, field,
 			fmt.Sprintf("has fewer than %d characters", minPasswordLength))
@@ -73,6 +75,12 @@ func (s *Service) hashNewPassword(field, password string) ([]byte, error) {
 	return bcrypt.GenerateFromPassword([]byte(password), s.bcryptCost)
 }
 
-func matchesPassword(user accountdb.User, password string) bool {
+func matchesPassword(user accountdb.User, typedPassword string) bool {
+	password := normalizePassword(typedPassword)
 	return len(password) <= maxPasswordBytes && bcrypt.CompareHashAndPassword(user.PasswordHash, []byte(password)) == nil
+}
+
+// normalizePassword composes to NFC, because keyboards encode the same accented letter in different ways.
+func normalizePassword(password string) string {
+	return norm.NFC.String(password)
 }

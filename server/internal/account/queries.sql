@@ -15,10 +15,19 @@ UPDATE users SET display_name = @display_name WHERE id = @id RETURNING *;
 -- name: SetPasswordHash :one
 UPDATE users SET password_hash = @password_hash WHERE id = @id RETURNING *;
 
+-- name: ListOwnedHomeIDs :many
+SELECT id FROM homes WHERE owner_id = @owner_id;
+
+-- name: LockUser :exec
+-- This lock mode does not block the foreign-key checks of the alarm path.
+SELECT FROM users WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: LockHomes :many
+SELECT homes.id FROM homes JOIN memberships ON memberships.home_id = homes.id WHERE user_id = @user_id::uuid
+ORDER BY homes.id FOR NO KEY UPDATE OF homes;
+
 -- name: LockDevices :exec
--- Device messages lock devices by serial and then users. The cascade alone could deadlock with them.
-SELECT FROM devices JOIN memberships USING (home_id) WHERE user_id = @user_id::uuid
-ORDER BY serial FOR UPDATE OF devices;
+SELECT FROM devices WHERE home_id = ANY (@home_ids::uuid[]) ORDER BY serial FOR UPDATE;
 
 -- name: DeleteOwnedHomes :exec
 -- Must precede DeleteUser. One cascade cannot both delete an Event and clear its references to the user.
@@ -29,9 +38,6 @@ DELETE FROM users WHERE id = @id;
 
 -- name: DeleteInvitationsTo :exec
 DELETE FROM memberships WHERE invited_email = @email AND user_id IS NULL;
-
--- name: ListHomeIDs :many
-SELECT home_id FROM memberships WHERE user_id = @user_id::uuid;
 
 -- name: CreateSession :one
 -- Matching the hash under a lock keeps a sign-in from outliving a concurrent password change.

@@ -39,6 +39,9 @@ SELECT timezone FROM homes WHERE id = @home_id;
 -- name: ListDeviceIDsAfter :many
 SELECT id FROM devices WHERE id > @after_id ORDER BY id LIMIT @page_size::integer;
 
+-- name: ListHomeDeviceIDs :many
+SELECT id FROM devices WHERE home_id = @home_id;
+
 -- name: DeleteReadingsBefore :exec
 DELETE FROM readings WHERE device_id = ANY(@device_ids::uuid[]) AND at < @before_time;
 

@@ -3,8 +3,10 @@ package airquality
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"larum.app/server/internal/airquality/airqualitydb"
 	"larum.app/server/internal/postgres"
@@ -25,12 +27,27 @@ func (s *Service) DeleteExpiredHistory(ctx context.Context) error {
 			airqualitydb.ListDeviceIDsAfterParams{AfterID: afterID, PageSize: retentionPageSize})
 	}
 	return postgres.VisitPages(listDeviceIDs, func(deviceIDs []uuid.UUID) error {
-		err := s.queries.DeleteReadingsBefore(ctx,
-			airqualitydb.DeleteReadingsBeforeParams{DeviceIds: deviceIDs, BeforeTime: now.Add(-readingRetention)})
-		if err != nil {
-			return fmt.Errorf("delete expired readings: %w", err)
-		}
-		return s.queries.DeleteRollupsBefore(ctx,
-			airqualitydb.DeleteRollupsBeforeParams{DeviceIds: deviceIDs, BeforeTime: now.Add(-rollupRetention)})
+		return deleteHistory(ctx, s.queries, deviceIDs, now.Add(-readingRetention), now.Add(-rollupRetention))
 	})
+}
+
+// DeleteHomeHistory deletes the readings and rollups of a home that is about to be deleted, except those
+// of the current hour, which devices still write. The cascade would delete months of rows while it
+// holds the locks of devices, for which the alarms of other homes can end up waiting.
+func DeleteHomeHistory(ctx context.Context, pool *pgxpool.Pool, homeID uuid.UUID, now time.Time) error {
+	queries := airqualitydb.New(pool)
+	deviceIDs, err := queries.ListHomeDeviceIDs(ctx, homeID)
+	if err != nil {
+		return fmt.Errorf("list devices of home %s: %w", homeID, err)
+	}
+	currentHour := now.Truncate(time.Hour)
+	return deleteHistory(ctx, queries, deviceIDs, currentHour, currentHour)
+}
+
+func deleteHistory(ctx context.Context, queries *airqualitydb.Queries, deviceIDs []uuid.UUID, readingCutoff, rollupCutoff time.Time) error {
+	err := queries.DeleteReadingsBefore(ctx, airqualitydb.DeleteReadingsBeforeParams{DeviceIds: deviceIDs, BeforeTime: readingCutoff})
+	if err != nil {
+		return fmt.Errorf("delete readings of %d devices: %w", len(deviceIDs), err)
+	}
+	return queries.DeleteRollupsBefore(ctx, airqualitydb.DeleteRollupsBeforeParams{DeviceIds: deviceIDs, BeforeTime: rollupCutoff})
 }

@@ -13,6 +13,7 @@ import (
 
 	"larum.app/server/api"
 	"larum.app/server/internal/airquality/airqualitydb"
+	"larum.app/server/internal/apperror"
 )
 
 // Service reads the air history of a device. The caller has already checked access to that device.
@@ -84,6 +85,9 @@ func (s *Service) GetAnalysis(ctx context.Context, device api.Device) (api.AirAn
 
 func (s *Service) getLocalTime(ctx context.Context, homeID uuid.UUID) (time.Time, error) {
 	timezone, err := s.queries.GetTimezone(ctx, homeID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return time.Time{}, apperror.NewNotFound("home")
+	}
 	if err != nil {
 		return time.Time{}, fmt.Errorf("get time zone of home %s: %w", homeID, err)
 	}

@@ -26,3 +26,14 @@ func (s *Server) WaitForBlockedStatement(tb testing.TB) {
 		return s.CountRows(tb, "pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
 	})
 }
+
+// StartRequest runs sendRequest, which is expected to block, in a goroutine. If sendRequest fails the
+// test, the channel closes without a value.
+func StartRequest(sendRequest func() Response) <-chan Response {
+	result := make(chan Response, 1)
+	go func() {
+		defer close(result)
+		result <- sendRequest()
+	}()
+	return result
+}

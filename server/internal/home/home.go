@@ -13,6 +13,8 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"larum.app/server/api"
+	"larum.app/server/internal/access"
+	"larum.app/server/internal/airquality"
 	"larum.app/server/internal/apperror"
 	"larum.app/server/internal/home/homedb"
 	"larum.app/server/internal/input"
@@ -104,6 +106,14 @@ func (s *Service) UpdateHome(ctx context.Context, userID, homeID uuid.UUID, upda
 
 // DeleteHome deletes a home with everything that belongs to it.
 func (s *Service) DeleteHome(ctx context.Context, userID, homeID uuid.UUID) error {
+	if err := access.RequireOwner(ctx, s.pool, userID, homeID); err != nil {
+		return err
+	}
+	// A client timeout must not leave the home without its history.
+	ctx = context.WithoutCancel(ctx)
+	if err := airquality.DeleteHomeHistory(ctx, s.pool, homeID, s.clock.Now()); err != nil {
+		return err
+	}
 	return s.modifyAsOwner(ctx, userID, homeID, func(tx pgx.Tx) error {
 		queries := homedb.New(tx)
 		if err := queries.LockDevices(ctx, homeID); err != nil {

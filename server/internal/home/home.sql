@@ -44,8 +44,11 @@ SELECT FROM devices WHERE home_id = @home_id ORDER BY serial FOR UPDATE;
 DELETE FROM homes WHERE id = @id;
 
 -- name: SetPresence :exec
+-- Stores nothing if the session or the membership is deleted concurrently.
 INSERT INTO presences (home_id, user_id, session_id, at_home, updated_at, expires_at)
-VALUES (@home_id, @user_id, @session_id, @at_home, @now, @expires_at)
+SELECT memberships.home_id, sessions.user_id, sessions.id, @at_home, @now, @expires_at
+FROM sessions JOIN memberships USING (user_id)
+WHERE sessions.id = @session_id AND memberships.home_id = @home_id FOR KEY SHARE
 ON CONFLICT (home_id, user_id) DO UPDATE
 SET session_id = excluded.session_id, at_home = excluded.at_home,
     updated_at = excluded.updated_at, expires_at = excluded.expires_at;

@@ -3,6 +3,7 @@ package home_test
 import (
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -89,4 +90,26 @@ func TestHomeLimitHoldsUnderConcurrentRequests(t *testing.T) {
 	})
 
 	assert.Equal(t, 20, successCount)
+}
+
+func TestDeletingReadingsOfHomeHoldsNoDeviceLock(t *testing.T) {
+	home := apptest.StartHousehold(t, api.DeviceModelSmokeCoIaq)
+	unlockReadings := home.LockTable(t, "readings")
+	deletion := apptest.StartRequest(func() apptest.Response { return home.Owner.Delete(t, apptest.BuildHomePath(home.HomeID, "")) })
+	home.WaitForBlockedStatement(t)
+
+	home.Device.SendAlarm(t, api.HazardSmoke)
+
+	unlockReadings()
+	(<-deletion).RequireSuccess(t)
+}
+
+func TestRefusedDeletionKeepsReadings(t *testing.T) {
+	home := apptest.StartHousehold(t, api.DeviceModelSmokeCoIaq)
+	home.Device.SendReading(t, apptest.StartTime.Add(-2*time.Hour), api.ReadingPayload{TempC: new(float32(21))})
+	member := home.AddMember(t, home.Owner, home.HomeID)
+
+	member.Delete(t, apptest.BuildHomePath(home.HomeID, "")).RequireRefusal(t, api.ErrorCodeOwnerOnly)
+
+	assert.Equal(t, 1, home.CountRows(t, "readings"))
 }

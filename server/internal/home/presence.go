@@ -50,7 +50,6 @@ func (s *Service) storePresence(ctx context.Context, caller access.Caller, homeI
 	}
 	now := s.clock.Now()
 	return queries.SetPresence(ctx, homedb.SetPresenceParams{
-		HomeID: homeID, UserID: caller.UserID, SessionID: caller.SessionID,
-		AtHome: *report.AtHome, Now: now, ExpiresAt: now.Add(lifetime),
+		HomeID: homeID, SessionID: caller.SessionID, AtHome: *report.AtHome, Now: now, ExpiresAt: now.Add(lifetime),
 	})
 }

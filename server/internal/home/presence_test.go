@@ -4,7 +4,9 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"larum.app/server/api"
 	"larum.app/server/internal/apptest"
@@ -78,4 +80,21 @@ func TestPresenceIsPerMember(t *testing.T) {
 	f.owner.ReportPresence(t, f.home.ID, true)
 
 	assert.Nil(t, f.getAtHome(t, member))
+}
+
+func TestReportDuringRemovalOfMemberIsNotStored(t *testing.T) {
+	f := newFixture(t)
+	member := f.server.AddMember(t, f.owner, f.home.ID)
+	var report <-chan apptest.Response
+
+	require.NoError(t, pgx.BeginFunc(t.Context(), f.server.Pool, func(tx pgx.Tx) error {
+		_, err := tx.Exec(t.Context(), "DELETE FROM memberships WHERE user_id = $1", member.ID)
+		report = apptest.StartRequest(func() apptest.Response {
+			return member.Put(t, f.path+"/presence", api.PresenceReport{AtHome: new(true)})
+		})
+		f.server.WaitForBlockedStatement(t)
+		return err
+	}))
+
+	assert.Nil(t, apptest.Decode[api.Presence](t, <-report).AtHome)
 }
