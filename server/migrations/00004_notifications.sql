@@ -51,7 +51,7 @@ CREATE TABLE deliveries (
 -- The urgencies sort by priority: critical, high, normal.
 CREATE INDEX deliveries_pending ON deliveries (channel, urgency, due_at) WHERE status = 'pending';
 CREATE UNIQUE INDEX deliveries_one_per_member ON deliveries (event_id, user_id, sequence, channel);
-CREATE UNIQUE INDEX deliveries_one_per_contact ON deliveries (contact_id, event_id, channel)
+CREATE UNIQUE INDEX deliveries_one_per_contact ON deliveries (contact_id, event_id, (fallback_for IS NULL))
     WHERE contact_id IS NOT NULL;
 CREATE INDEX deliveries_by_user ON deliveries (user_id);
 CREATE INDEX deliveries_by_home ON deliveries (home_id) WHERE home_id IS NOT NULL;

@@ -22,7 +22,7 @@ import (
 
 // defaultGCPercent trades memory for CPU. The live heap is small, and every collection scans the
 // stack of every open connection.
-const defaultGCPercent = 400
+const defaultGCPercent = 600
 
 var errUsage = errors.New("usage: larum-server serve | migrate | run-job <name> | derive-device-key <serial>")
 

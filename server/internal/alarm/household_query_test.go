@@ -103,3 +103,17 @@ func TestStoredPreferencesFilterPushes(t *testing.T) {
 
 	assert.Equal(t, []string{"Smoke alarm: Kitchen"}, home.WaitForPushTitles(t))
 }
+
+func TestContactWhoseChannelChangesGetsNoSecondMessage(t *testing.T) {
+	home := startWithContact(t)
+	home.RaiseAlarm(t, api.HazardSmoke)
+	path := apptest.BuildHomePath(home.HomeID, "/contacts")
+	contact := apptest.Decode[api.ContactList](t, home.Owner.Get(t, path)).Items[0]
+	contact.Phone = nil
+	home.Owner.Put(t, path+"/"+contact.ID.String(), contact).RequireSuccess(t)
+
+	home.RunJobAfter(t, 2*time.Minute, "deadlines")
+
+	assert.Equal(t, 1, countTexts(t, home))
+	assert.Empty(t, home.Mail.ListMessages())
+}

@@ -31,7 +31,7 @@ func (s *Service) SweepDeadlines(ctx context.Context) error {
 
 // SweepOfflineDevices marks devices that have stopped reporting.
 func (s *Service) SweepOfflineDevices(ctx context.Context) error {
-	if s.clock.Since(s.listener.GetConnectedAt()) < outageGracePeriod {
+	if s.clock.Since(s.listener.GetLastOutageTime()) < outageGracePeriod {
 		return nil
 	}
 	serialsByHome, err := s.queries.ListSilentSerials(ctx, s.clock.Now().Add(-rules.OfflineTimeout))

@@ -16,6 +16,8 @@ const (
 	channelName = "changes"
 	// maxPayloadBytes is the longest NOTIFY payload. A longer one would fail its transaction.
 	maxPayloadBytes = 7999
+	// payloadSeparator is a control character, which JSON never contains unescaped.
+	payloadSeparator = "\f"
 )
 
 // Kind names a change.
@@ -90,26 +92,31 @@ func Publish(ctx context.Context, db postgres.DB, changes ...Change) error {
 	if len(changes) == 0 {
 		return nil
 	}
-	const query = "SELECT count(pg_notify($1, payload)) FROM unnest($2::text[]) AS payload"
-	if _, err := db.Exec(ctx, query, channelName, encodePayloads(changes)); err != nil {
+	const query = "SELECT count(pg_notify($1, payload)) FROM string_to_table($2, $3) AS payload"
+	if _, err := db.Exec(ctx, query, channelName, encodePayloads(changes), payloadSeparator); err != nil {
 		return fmt.Errorf("publish %d changes: %w", len(changes), err)
 	}
 	return nil
 }
 
-// encodePayloads packs one "key kind data" line per change into as few payloads as possible.
-func encodePayloads(changes []Change) []string {
-	var payloads []string
-	var buffer []byte
+// encodePayloads packs one "key kind data" line per change into as few payloads as possible, and
+// joins them with payloadSeparator.
+func encodePayloads(changes []Change) []byte {
+	totalLength := len(changes)
 	for _, change := range changes {
-		if len(buffer)+change.getLineLength() > maxPayloadBytes {
-			payloads, buffer = append(payloads, string(buffer)), buffer[:0]
+		totalLength += change.getLineLength()
+	}
+	buffer, payloadStart := make([]byte, 0, totalLength), 0
+	for _, change := range changes {
+		if len(buffer)-payloadStart+change.getLineLength() > maxPayloadBytes {
+			buffer = append(buffer, payloadSeparator...)
+			payloadStart = len(buffer)
 		}
 		buffer = append(append(buffer, change.Key...), ' ')
 		buffer = append(append(buffer, change.Kind...), ' ')
 		buffer = append(append(buffer, change.Data...), '\n')
 	}
-	return append(payloads, string(buffer))
+	return buffer
 }
 
 func (c Change) getLineLength() int {

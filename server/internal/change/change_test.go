@@ -21,7 +21,7 @@ func TestManyChangesAreSplitIntoBoundedPayloadsInOrder(t *testing.T) {
 	listener := NewListener(nil, nil, nil)
 	listener.Subscribe(homeID.String(), func(_ Kind, data string) { actual = append(actual, data) })
 
-	for _, payload := range encodePayloads(changes) {
+	for payload := range strings.SplitSeq(string(encodePayloads(changes)), payloadSeparator) {
 		assert.Less(t, len(payload), 8000)
 		listener.dispatchPayload(payload)
 	}
@@ -43,7 +43,7 @@ func TestUnsubscribeRemovesOnlyItsHandler(t *testing.T) {
 	second, _ := listener.Watch("key")
 
 	unsubscribe()
-	listener.dispatchPayload(encodePayloads([]Change{{Kind: KindCommandQueued, Key: "key"}})[0])
+	listener.dispatchPayload(string(encodePayloads([]Change{{Kind: KindCommandQueued, Key: "key"}})))
 
 	assert.Empty(t, first)
 	assert.Len(t, second, 1)

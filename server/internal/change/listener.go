@@ -36,8 +36,8 @@ type Listener struct {
 	clock  clockwork.Clock
 	logger *slog.Logger
 
-	isConnected atomic.Bool
-	connectedAt atomic.Pointer[time.Time]
+	isConnected  atomic.Bool
+	lastOutageAt atomic.Pointer[time.Time]
 
 	mutex sync.Mutex
 	// handlers holds copy-on-write slices, so that handlers run without the mutex.
@@ -47,7 +47,7 @@ type Listener struct {
 // NewListener returns a listener that connects when Run is called.
 func NewListener(config *pgx.ConnConfig, clock clockwork.Clock, logger *slog.Logger) *Listener {
 	listener := &Listener{config: config, clock: clock, logger: logger, handlers: map[string][]*Handler{}}
-	listener.connectedAt.Store(&time.Time{})
+	listener.lastOutageAt.Store(&time.Time{})
 	return listener
 }
 
@@ -56,10 +56,10 @@ func (l *Listener) IsConnected() bool {
 	return l.isConnected.Load()
 }
 
-// GetConnectedAt returns the time of the latest connection, which follows the start of the process
-// or a database outage. It is zero before the first.
-func (l *Listener) GetConnectedAt() time.Time {
-	return *l.connectedAt.Load()
+// GetLastOutageTime returns when the listener last connected or failed to, which follows the start
+// of the process or a database outage. It is zero if Run was never called.
+func (l *Listener) GetLastOutageTime() time.Time {
+	return *l.lastOutageAt.Load()
 }
 
 // Subscribe calls handler for each change with the given key, and for each interruption.
@@ -94,6 +94,7 @@ func (l *Listener) Watch(key string) (signals <-chan struct{}, unsubscribe func(
 func (l *Listener) Run(ctx context.Context) {
 	for ctx.Err() == nil {
 		err := l.listen(ctx)
+		l.lastOutageAt.Store(new(l.clock.Now()))
 		if l.isConnected.Swap(false) && ctx.Err() == nil {
 			l.logger.Error("change listener disconnected", "error", err)
 			l.interruptSubscribers()
@@ -119,7 +120,7 @@ func (l *Listener) listen(ctx context.Context) error {
 		return fmt.Errorf("listen: %w", err)
 	}
 
-	l.connectedAt.Store(new(l.clock.Now()))
+	l.lastOutageAt.Store(new(l.clock.Now()))
 	l.interruptSubscribers()
 	l.isConnected.Store(true)
 	for {

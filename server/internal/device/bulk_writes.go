@@ -75,10 +75,10 @@ func InsertReadings(ctx context.Context, db postgres.DB, readings []Reading) err
 	if len(readings) == 0 {
 		return nil
 	}
-	var columns readingColumns
+	columns := newReadingColumns(len(readings))
 	for index := range readings {
 		reading := &readings[index]
-		columns.appendRow(reading.DeviceID, &reading.At, reading.Measurements)
+		columns.setRow(index, reading.DeviceID, &reading.At, reading.Measurements)
 	}
 	_, err := db.Exec(ctx, insertReadingsSQL,
 		columns.deviceID, columns.at, columns.tempC, columns.humidityPct, columns.tvocPpb, columns.co2eqPpm, columns.coPpm)
@@ -90,11 +90,11 @@ func UpdateCheckIns(ctx context.Context, db postgres.DB, devices []*Facts, seenA
 	if len(devices) == 0 {
 		return nil
 	}
-	var columns readingColumns
-	var tvocStreaks, coStreaks []*episode.Streak
-	for _, facts := range devices {
-		columns.appendRow(facts.ID, facts.ReadingAt, facts.getMeasurements())
-		tvocStreaks, coStreaks = append(tvocStreaks, facts.TvocStreak), append(coStreaks, facts.CoStreak)
+	columns := newReadingColumns(len(devices))
+	tvocStreaks, coStreaks := make([]*episode.Streak, len(devices)), make([]*episode.Streak, len(devices))
+	for index, facts := range devices {
+		columns.setRow(index, facts.ID, facts.ReadingAt, facts.getMeasurements())
+		tvocStreaks[index], coStreaks[index] = facts.TvocStreak, facts.CoStreak
 	}
 	_, err := db.Exec(ctx, updateCheckInsSQL,
 		columns.deviceID, columns.at, columns.tempC, columns.humidityPct, columns.tvocPpb, columns.co2eqPpm, columns.coPpm,
@@ -109,12 +109,16 @@ type readingColumns struct {
 	tvocPpb, co2eqPpm, coPpm []*int
 }
 
-func (c *readingColumns) appendRow(deviceID uuid.UUID, at *time.Time, measurements airquality.Measurements) {
-	c.deviceID = append(c.deviceID, deviceID)
-	c.at = append(c.at, at)
-	c.tempC = append(c.tempC, measurements.TempC)
-	c.humidityPct = append(c.humidityPct, measurements.HumidityPct)
-	c.tvocPpb = append(c.tvocPpb, measurements.TvocPpb)
-	c.co2eqPpm = append(c.co2eqPpm, measurements.Co2EqPpm)
-	c.coPpm = append(c.coPpm, measurements.CoPpm)
+func newReadingColumns(rowCount int) readingColumns {
+	return readingColumns{
+		deviceID: make([]uuid.UUID, rowCount), at: make([]*time.Time, rowCount),
+		tempC: make([]*float64, rowCount), humidityPct: make([]*float64, rowCount),
+		tvocPpb: make([]*int, rowCount), co2eqPpm: make([]*int, rowCount), coPpm: make([]*int, rowCount),
+	}
+}
+
+func (c *readingColumns) setRow(index int, deviceID uuid.UUID, at *time.Time, measurements airquality.Measurements) {
+	c.deviceID[index], c.at[index] = deviceID, at
+	c.tempC[index], c.humidityPct[index] = measurements.TempC, measurements.HumidityPct
+	c.tvocPpb[index], c.co2eqPpm[index], c.coPpm[index] = measurements.TvocPpb, measurements.Co2EqPpm, measurements.CoPpm
 }

@@ -58,7 +58,10 @@ SET name = @name, room = @room, replacement_notice_stage = @replacement_notice_s
 WHERE id = @id;
 
 -- name: DeleteExpiredPairings :many
-DELETE FROM devices WHERE pairing_expires_at <= @now::timestamptz RETURNING home_id;
+-- Skipping locked rows prevents a deadlock with LockDevices. The next run deletes them.
+DELETE FROM devices WHERE id IN (
+    SELECT expired.id FROM devices AS expired WHERE expired.pairing_expires_at <= @now::timestamptz FOR UPDATE SKIP LOCKED
+) RETURNING home_id;
 
 -- name: DeleteRemovedDeviceReadings :exec
 WITH removed AS (

@@ -15,15 +15,13 @@ import (
 // QueueLock adds the statements that lock devices and read their facts to batch. When the batch has
 // run, *result holds the facts, with the Events that are not closed or closed since closedSince.
 func QueueLock(batch *pgx.Batch, serials []string, closedSince time.Time, result *[]*Facts) {
-	var records []Record
-	devicedb.QueueLockDevices(batch, serials).Query(func(rows pgx.Rows) (err error) {
-		records, err = pgx.AppendRows(make([]Record, 0, len(serials)), rows, pgx.RowToStructByPos[Record])
-		return err
+	devicedb.QueueLockDevices(batch, serials).Query(func(rows pgx.Rows) error {
+		return devicedb.ScanDevices(rows, func(record *Record) { *result = append(*result, &Facts{Record: *record}) })
 	})
 	// A separate statement, because the snapshot of the first one predates its locks.
 	devicedb.QueueListRecentEvents(batch, serials, closedSince).Query(func(rows pgx.Rows) error {
 		events, err := pgx.CollectRows(rows, pgx.RowToStructByPos[devicedb.Event])
-		*result = groupFacts(records, events)
+		attachEvents(*result, events)
 		return err
 	})
 }
@@ -59,26 +57,25 @@ func InsertLifetime(ctx context.Context, db postgres.DB, record *Record) error {
 }
 
 func loadFacts(ctx context.Context, queries *devicedb.Queries, records ...Record) ([]*Facts, error) {
-	deviceIDs := make([]uuid.UUID, len(records))
+	devices, deviceIDs := make([]*Facts, len(records)), make([]uuid.UUID, len(records))
 	for index := range records {
-		deviceIDs[index] = records[index].ID
+		devices[index], deviceIDs[index] = &Facts{Record: records[index]}, records[index].ID
 	}
 	events, err := queries.ListUnclosedEvents(ctx, deviceIDs)
 	if err != nil {
 		return nil, fmt.Errorf("list unclosed events: %w", err)
 	}
-	return groupFacts(records, events), nil
+	attachEvents(devices, events)
+	return devices, nil
 }
 
-func groupFacts(records []Record, events []devicedb.Event) []*Facts {
+func attachEvents(devices []*Facts, events []devicedb.Event) {
 	eventsByDevice := map[uuid.UUID][]*Event{}
 	for index := range events {
 		event := (*Event)(&events[index])
 		eventsByDevice[event.DeviceID] = append(eventsByDevice[event.DeviceID], event)
 	}
-	facts := make([]*Facts, len(records))
-	for index := range records {
-		facts[index] = &Facts{Record: records[index], Events: eventsByDevice[records[index].ID]}
+	for _, facts := range devices {
+		facts.Events = eventsByDevice[facts.ID]
 	}
-	return facts
 }

@@ -25,11 +25,12 @@ type queuedMessage struct {
 // batchWriter commits whatever is queued as one transaction. It never waits for a batch to fill.
 type batchWriter struct {
 	store *alarm.Store
+	gate  *priorityGate
 	queue chan queuedMessage
 }
 
-func newBatchWriter(store *alarm.Store) *batchWriter {
-	return &batchWriter{store: store, queue: make(chan queuedMessage, maxQueueLength)}
+func newBatchWriter(store *alarm.Store, gate *priorityGate) *batchWriter {
+	return &batchWriter{store: store, gate: gate, queue: make(chan queuedMessage, maxQueueLength)}
 }
 
 func (w *batchWriter) storeMessage(ctx context.Context, message *rules.Message) error {
@@ -74,6 +75,7 @@ func (w *batchWriter) writeBatch(ctx context.Context, batch []queuedMessage) {
 			refusals[index] = transitions.ApplyMessage(queued.message)
 		}
 	})
+	w.gate.yieldToUrgent()
 	for index, queued := range batch {
 		queued.result <- cmp.Or(err, refusals[index])
 	}

@@ -18,12 +18,13 @@ import (
 )
 
 // WriterCount is the number of batch writers. Each needs one database connection.
-const WriterCount = 2
+const WriterCount = 3
 
 // Service stores device messages.
 type Service struct {
 	urgentStore  *alarm.Store
 	writers      [WriterCount]*batchWriter
+	gate         priorityGate
 	clock        clockwork.Clock
 	alarmLatency prometheus.Histogram
 }
@@ -41,7 +42,7 @@ func NewService(urgentStore, batchStore *alarm.Store, clock clockwork.Clock, reg
 		}),
 	}
 	for index := range service.writers {
-		service.writers[index] = newBatchWriter(batchStore)
+		service.writers[index] = newBatchWriter(batchStore, &service.gate)
 	}
 	return service
 }
@@ -67,6 +68,8 @@ func (s *Service) StoreMessage(ctx context.Context, raw *api.DeviceMessage) erro
 		return s.writers[crc32.ChecksumIEEE([]byte(message.Serial))%WriterCount].storeMessage(ctx, message)
 	}
 
+	s.gate.beginUrgent()
+	defer s.gate.endUrgent()
 	var refusal error
 	err = s.urgentStore.UpdateDevices(ctx, []string{message.Serial}, func(transitions alarm.Transitions) {
 		refusal = transitions.ApplyMessage(message)

@@ -3,7 +3,6 @@ package notification
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
 	"sync"
 	"time"
@@ -153,19 +152,17 @@ func (d *Dispatcher) storeOutcome(ctx context.Context, delivery *notificationdb.
 		})
 	}
 	if sendErr == nil || errors.Is(sendErr, errPartlySent) {
-		_, err := d.queries.FinishDelivery(ctx, notificationdb.FinishDeliveryParams{ID: delivery.ID, Status: api.DeliveryStatusSent})
-		return err
+		return d.queries.FinishDelivery(ctx, notificationdb.FinishDeliveryParams{ID: delivery.ID, Status: api.DeliveryStatusSent})
 	}
 	return pgx.BeginFunc(ctx, d.pool, func(tx pgx.Tx) error {
-		rowCount, err := d.queries.WithTx(tx).FinishDelivery(ctx,
-			notificationdb.FinishDeliveryParams{ID: delivery.ID, Status: api.DeliveryStatusFailed})
-		if err != nil {
-			return fmt.Errorf("mark delivery as failed: %w", err)
+		// The insert locks the Event and the user before the update locks the delivery, which is
+		// the order of a cascading delete.
+		if delivery.HasEmailFallback {
+			if err := QueueMessages(ctx, tx, newFallbackEmail(delivery, d.clock.Now())); err != nil {
+				return err
+			}
 		}
-		if rowCount == 0 || !delivery.HasEmailFallback {
-			return nil
-		}
-		return QueueMessages(ctx, tx, newFallbackEmail(delivery, d.clock.Now()))
+		return d.queries.WithTx(tx).FinishDelivery(ctx, notificationdb.FinishDeliveryParams{ID: delivery.ID, Status: api.DeliveryStatusFailed})
 	})
 }
 

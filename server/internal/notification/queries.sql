@@ -22,7 +22,7 @@ RETURNING *;
 UPDATE deliveries SET due_at = @due_at, reached_token_ids = @reached_token_ids
 WHERE id = @id AND attempt_count = @attempt_count;
 
--- name: FinishDelivery :execrows
+-- name: FinishDelivery :exec
 UPDATE deliveries SET status = @status, phone = NULL, email = NULL, title = '', body = '', push_data = NULL
 WHERE id = @id AND status = 'pending';
 

@@ -17,3 +17,20 @@ func QueueLockDevices(batch *pgx.Batch, serials []string) *pgx.QueuedQuery {
 func QueueListRecentEvents(batch *pgx.Batch, serials []string, closedSince time.Time) *pgx.QueuedQuery {
 	return batch.Queue(listRecentEvents, serials, closedSince)
 }
+
+// ScanDevices calls handleRow for each row of LockDevices. The Device is reused between calls.
+func ScanDevices(rows pgx.Rows, handleRow func(*Device)) error {
+	var d Device
+	_, err := pgx.ForEachRow(rows, []any{
+		&d.ID, &d.HomeID, &d.Serial, &d.Model, &d.Name, &d.Room,
+		&d.CreatedAt, &d.InstalledAt, &d.ReplaceBy, &d.ReplacementNoticeStage, &d.PairingTokenHash, &d.PairingExpiresAt,
+		&d.RemovedAt, &d.Firmware, &d.BatteryPct, &d.OnMainsPower, &d.Rssi, &d.Faults,
+		&d.LastTestResult, &d.LastTestAt, &d.LastSeenAt, &d.ReadingAt, &d.TempC, &d.HumidityPct,
+		&d.TvocPpb, &d.Co2eqPpm, &d.CoPpm, &d.TvocStreak, &d.CoStreak, &d.ReplayFrom,
+	}, func() error {
+		handleRow(&d)
+		d = Device{}
+		return nil
+	})
+	return err
+}
