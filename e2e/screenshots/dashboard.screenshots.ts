@@ -1,4 +1,5 @@
 import { expect, signInSample, test } from '../fixtures';
+import { pressButton } from '../support/forms';
 import { LONG_NAMES } from '../support/long-names';
 
 test('all clear, then offline', async ({ page, openApp, setControls, captureScreen }) => {
@@ -34,8 +35,7 @@ test('alarm', async ({ page, home, openApp, captureScreen }) => {
   await home.pairDevice('smokeCoIaq');
   await smokeAlarm.raiseHazard('smoke');
   await openApp({ account: home.account });
-  await page.waitForURL(/\/alarm\//);
-  await page.goBack();
+  await pressButton(page, 'Close');
   await expect(page.getByText('Alarm sounding')).toBeVisible();
   await captureScreen('alarm');
 
@@ -49,8 +49,7 @@ test('alarm in another home', async ({ page, home, openApp, captureScreen }) => 
   const otherHome = await home.account.createHome({ name: 'Lake House' });
   await (await otherHome.pairDevice('leakFreeze')).raiseHazard('leak');
   await openApp({ account: home.account });
-  await page.waitForURL(/\/alarm\//);
-  await page.goBack();
+  await pressButton(page, 'Close');
   await page.getByRole('button', { name: /Switch home/ }).click();
   await page.getByRole('button', { name: /^Maple Street/ }).click();
   await expect(page.getByText('Water leak at Lake House')).toBeVisible();

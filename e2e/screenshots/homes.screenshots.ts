@@ -40,8 +40,7 @@ test('several homes', async ({ page, account, home, openApp, setControls, captur
   await (await lakeHouse.pairDevice('leakFreeze')).raiseHazard('leak');
   await account.createHome({ name: 'Studio', address: undefined });
   await openApp({ account, route: '/homes' });
-  await page.waitForURL(/\/alarm\//);
-  await page.goBack();
+  await pressButton(page, 'Close');
   await expect(page.getByText('All clear')).toBeVisible();
   await captureScreen('list');
 
