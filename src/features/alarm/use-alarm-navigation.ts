@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
 import { queryKeys } from '@/application/queries/query-keys';
@@ -12,11 +11,13 @@ import { isMoreUrgent } from '@/models/alarm-type';
 import { useIsSignedIn } from '@/store/session-store';
 
 import { convertEvents, getNewerAlarm, isActive, type Alarm } from '@/application/alarm/alarm';
+import { useShowAlarmScreen } from './use-show-alarm-screen';
 
 /** Opens the Alarm Screen once for each notification of an alarm, whichever way it arrives. */
 export function useAlarmNavigation() {
   const queryClient = useQueryClient();
   const { data: openEvents, dataUpdatedAt } = useOpenAlarmsQuery();
+  const showAlarmScreen = useShowAlarmScreen();
   const isSignedIn = useIsSignedIn();
   const isInForeground = useIsInForeground();
   const routeEventId = /^\/alarm\/(.+)$/.exec(usePathname())?.[1];
@@ -30,9 +31,7 @@ export function useAlarmNavigation() {
     if (alarm && !wasPresented(alarm)) presentedAlarms.current.set(eventId, alarm);
     if (displayedEventId.current === eventId) return;
     displayedEventId.current = eventId;
-    // An open keyboard would cover Call emergency.
-    Keyboard.dismiss();
-    router.navigate(`/alarm/${eventId}`);
+    showAlarmScreen(eventId);
   }
 
   function wasPresented({ id, notificationSequence }: Alarm): boolean {
