@@ -1,4 +1,4 @@
--- name: UpsertEvent :exec
+-- name: InsertEvent :exec
 INSERT INTO events (
     id, device_id, home_id, type, started_at, ended_at, closed_at, revision, notification_sequence, last_alarm_ts,
     last_alarm_at, clear_ts, ended_by_removal, co_ppm, co_over_range, co_ts, peak_value, silenced_at, silenced_until,
@@ -7,12 +7,17 @@ INSERT INTO events (
 ) VALUES (
     $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15,
     $16, $17, $18, $19, $20, $21, $22, $23, $24, $25, $26, $27, $28, $29, $30
-) ON CONFLICT (id) DO UPDATE SET (
-    started_at, ended_at, closed_at, revision, notification_sequence, last_alarm_ts,
-    last_alarm_at, clear_ts, ended_by_removal, co_ppm, co_over_range, co_ts, peak_value, silenced_at, silenced_until,
-    silenced_by, silenced_locally, reports_local_silence, escalate_at, resolved_by, command_id, command_expires_at,
-    commanded_by, test_result
-) = ($5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22, $23, $24, $25, $26, $27, $28);
+);
+
+-- name: UpdateEvent :exec
+UPDATE events
+SET device_id = $2, home_id = $3, type = $4, started_at = $5, ended_at = $6, closed_at = $7, revision = $8,
+    notification_sequence = $9, last_alarm_ts = $10, last_alarm_at = $11, clear_ts = $12, ended_by_removal = $13,
+    co_ppm = $14, co_over_range = $15, co_ts = $16, peak_value = $17, silenced_at = $18, silenced_until = $19,
+    silenced_by = $20, silenced_locally = $21, reports_local_silence = $22, escalate_at = $23, resolved_by = $24,
+    command_id = $25, command_expires_at = $26, commanded_by = $27, test_result = $28, clip_key = $29,
+    clip_duration_seconds = $30
+WHERE id = $1;
 
 -- name: InsertTimelineEntry :exec
 INSERT INTO timeline_entries (event_id, kind, at, user_id, at_home, silenced_locally)

@@ -60,7 +60,11 @@ func writeRows(ctx context.Context, db postgres.DB, transition *rules.Transition
 		errs = append(errs, device.InsertLifetime(ctx, db, &transition.Facts.Record))
 	}
 	for _, eventChange := range eventChanges {
-		errs = append(errs, queries.UpsertEvent(ctx, alarmdb.UpsertEventParams(*eventChange.Event)))
+		if eventChange.IsNew {
+			errs = append(errs, queries.InsertEvent(ctx, alarmdb.InsertEventParams(*eventChange.Event)))
+		} else {
+			errs = append(errs, queries.UpdateEvent(ctx, alarmdb.UpdateEventParams(*eventChange.Event)))
+		}
 	}
 	for _, entry := range transition.Timeline {
 		errs = append(errs, queries.InsertTimelineEntry(ctx, alarmdb.InsertTimelineEntryParams(entry)))

@@ -85,6 +85,9 @@ func (s *Service) GetHomeStatus(ctx context.Context, userID, homeID uuid.UUID) (
 	status := deriveHomeStatus(devices, s.clock.Now())
 	status.HomeID = homeID
 	status.LastCheckupAt, err = s.queries.GetLastCheckupTime(ctx, homeID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return api.HomeStatus{}, apperror.NewNotFound("home")
+	}
 	return status, err
 }
 

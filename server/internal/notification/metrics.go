@@ -30,6 +30,10 @@ func registerMetrics(registerer prometheus.Registerer, queries *notificationdb.Q
 			Help: "Failed delivery attempts.",
 		}, []string{"channel"}),
 	}
+	// A series that first appears with the value 1 shows no increase.
+	for channel := range channelPolicies {
+		metrics.failures.WithLabelValues(string(channel))
+	}
 	registerer.MustRegister(metrics.latency, metrics.failures, newBacklogCollector(queries, clock))
 	return metrics
 }
