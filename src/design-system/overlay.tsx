@@ -1,22 +1,42 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from './tokens';
 
-interface OverlayProps {
-  isOpen: boolean;
+interface ScrimProps {
   onClose: () => void;
-  label: string;
   placement: 'center' | 'bottom';
   children: ReactNode;
 }
 
-/** The modal layer under dialogs and sheets. iOS presents one at a time. */
-export function Overlay({ isOpen, onClose, label, placement, children }: OverlayProps) {
+function Scrim({ onClose, placement, children }: ScrimProps) {
   const { top, bottom } = useSafeAreaInsets();
+
+  return (
+    <View
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.scrim,
+        { paddingTop: top + spacing.xl },
+        placement === 'center' && [styles.centered, { paddingBottom: bottom + spacing.xl }],
+      ]}
+    >
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      {children}
+    </View>
+  );
+}
+
+interface OverlayProps extends ScrimProps {
+  isOpen: boolean;
+  label: string;
+}
+
+/** The modal layer under dialogs and sheets. iOS presents one at a time. */
+export function Overlay({ isOpen, label, ...scrimProps }: OverlayProps) {
   const isMotionReduced = useReducedMotion();
   // A modal covers every screen, so it must hide when a more urgent screen opens over its own.
   const isScreenFocused = useIsFocused();
@@ -29,19 +49,13 @@ export function Overlay({ isOpen, onClose, label, placement, children }: Overlay
       aria-label={label}
       visible={isOpen && isScreenFocused}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onShow={() => Keyboard.dismiss()}
+      onRequestClose={scrimProps.onClose}
     >
-      <View
-        onAccessibilityEscape={onClose}
-        style={[
-          styles.scrim,
-          { paddingTop: top + spacing.xl },
-          placement === 'center' && [styles.centered, { paddingBottom: bottom + spacing.xl }],
-        ]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        {children}
-      </View>
+      {/* A modal has insets of its own: it reaches the home bar, which a tab's screen does not. */}
+      <SafeAreaProvider>
+        <Scrim {...scrimProps} />
+      </SafeAreaProvider>
     </Modal>
   );
 }

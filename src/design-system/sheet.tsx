@@ -16,9 +16,21 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, onClose, title, closeLabel, children }: SheetProps) {
+/** Separate from `Sheet`, so that it reads the insets of the modal and not those of the screen. */
+function SheetBody({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
 
+  return (
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function Sheet({ isOpen, onClose, title, closeLabel, children }: SheetProps) {
   return (
     <Overlay isOpen={isOpen} onClose={onClose} label={title} placement="bottom">
       <View style={styles.sheet}>
@@ -28,12 +40,7 @@ export function Sheet({ isOpen, onClose, title, closeLabel, children }: SheetPro
           </Text>
           <IconButton icon={X} label={closeLabel} onPress={onClose} />
         </View>
-        <ScrollView
-          tabIndex={0}
-          contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
-        >
-          {children}
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
       </View>
     </Overlay>
   );

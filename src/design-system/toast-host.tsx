@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 
@@ -35,16 +36,15 @@ export type ToastKind = keyof typeof toastRenderers;
 
 export function ToastHost({ children }: { children: ReactNode }) {
   const { top } = useSafeAreaInsets();
-  // The library applies the safe area on iOS only.
-  const statusBarOffset = Platform.OS === 'ios' ? 0 : top;
+  const isMotionReduced = useReducedMotion();
 
   return (
     <ToastProvider
       placement="top"
       // A toast sits under the header, so that it does not cover the back button.
-      offsetTop={statusBarOffset + sizes.button}
+      offsetTop={top + sizes.button}
       duration={TOAST_DURATION_MS}
-      animationDuration={durations.standard}
+      animationDuration={isMotionReduced ? 0 : durations.standard}
       renderType={toastRenderers}
     >
       {children}
