@@ -6,7 +6,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { colors, pressedStyle, sizes, spacing, tones, type Tone } from './tokens';
+import { useFontScale } from './use-font-scale';
 import { useStackedLayout } from './use-stacked-layout';
+
+// Fits the longest word of a row at font scale 1. With less room, `trailing` wraps under the text.
+const MIN_TEXT_WIDTH = 100;
 
 /** A hairline. An inset one starts under the text of a row that has an icon. */
 export function Divider({ isInset = false }: { isInset?: boolean }) {
@@ -47,24 +51,27 @@ export interface RowContentProps {
 function RowContent(props: RowContentProps) {
   const { title, subtitle, icon, tone, leading, value, trailing, disabled } = props;
   const isStacked = useStackedLayout();
+  const minTextWidth = MIN_TEXT_WIDTH * useFontScale();
   const start = leading ?? (icon && <Icon icon={icon} color={tone && tones[tone].accent} />);
 
   return (
     <>
       {start ? <View style={styles.leading}>{start}</View> : null}
-      <View style={styles.text}>
-        <Text variant="label" color={disabled ? colors.textDisabled : colors.text}>
-          {title}
-        </Text>
-        {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
-        {value !== undefined && isStacked && <Text>{value}</Text>}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
+          <Text variant="label" color={disabled ? colors.textDisabled : colors.text}>
+            {title}
+          </Text>
+          {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+          {value !== undefined && isStacked && <Text>{value}</Text>}
+        </View>
+        {value !== undefined && !isStacked && (
+          <Text align="right" style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {trailing}
       </View>
-      {value !== undefined && !isStacked && (
-        <Text align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
     </>
   );
 }
@@ -77,7 +84,8 @@ interface ListRowProps extends RowContentProps {
 export function ListRow({ onPress, hasChevron = true, ...content }: ListRowProps) {
   if (!onPress) {
     return (
-      <View style={styles.row}>
+      // A screen reader cannot reach a control inside an accessible view, and `trailing` can be one.
+      <View accessible={!content.trailing} style={styles.row}>
         <RowContent {...content} />
       </View>
     );
@@ -131,7 +139,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   leading: { minWidth: sizes.iconDisc, alignItems: 'center' },
-  text: { flex: 1, gap: 2 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   value: { maxWidth: '50%' },
   mark: {
     width: spacing.xl,

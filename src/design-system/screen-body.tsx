@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, contentColumnStyle, sizes, spacing } from './tokens';
+import { ScreenFooter } from './screen-footer';
+import { contentColumnStyle, sizes, spacing } from './tokens';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
 export interface ScreenBodyProps {
@@ -40,16 +41,7 @@ export function ScreenBody({ children, footer, onRefresh, isScrollable = true }:
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottom + spacing.md }]}
-          >
-            <View style={styles.actions}>{footer}</View>
-          </View>
-        </KeyboardStickyView>
-      ) : null}
+      {footer ? <ScreenFooter onHeightChange={setFooterHeight}>{footer}</ScreenFooter> : null}
     </>
   );
 }
@@ -63,11 +55,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
   },
-  footer: {
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.barBorder,
-    backgroundColor: colors.card,
-  },
-  actions: { ...contentColumnStyle, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -14,7 +14,8 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
       {...content}
       trailing={
         <Switch
-          aria-label={content.title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={content.title}
           value={isOn}
           onValueChange={onChange}
           disabled={content.disabled}

@@ -1,8 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from './text';
-import { colors, radii, sizes, spacing, tones, typography } from './tokens';
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, tones, typography } from './tokens';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -27,6 +27,7 @@ export function TextField({ label, hint, error, trailing, ...inputProps }: TextF
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textDisabled}
           selectionColor={tones.info.accent}
           {...inputProps}
@@ -42,18 +43,27 @@ export function TextField({ label, hint, error, trailing, ...inputProps }: TextF
         />
         {trailing}
       </View>
-      {error !== undefined && <FieldError message={error} />}
+      {error !== undefined && <ErrorText message={error} />}
       {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}
     </View>
   );
 }
 
-export function FieldError({ message }: { message: string }) {
+function ErrorText({ message }: { message: string }) {
   return (
-    <Text role="alert" aria-live="polite" variant="caption" color={tones.danger.accent}>
+    <Text role="alert" variant="caption" color={tones.danger.accent}>
       {message}
     </Text>
   );
+}
+
+/** An error outside a text field. It is announced, because no focused field reads it as its hint. */
+export function FieldError({ message }: { message: string }) {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return <ErrorText message={message} />;
 }
 
 const styles = StyleSheet.create({

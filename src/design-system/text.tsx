@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, typography } from './tokens';
+import { colors, MAX_FONT_SCALE, typography } from './tokens';
 
 type TextVariant = keyof typeof typography;
 
@@ -33,7 +33,7 @@ const maxFontScales: Partial<Record<TextVariant, number>> = {
 export function Text({ variant = 'body', color, align, isTabular, style, ...props }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant]}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: color ?? defaultColors[variant], textAlign: align },

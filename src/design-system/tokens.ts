@@ -59,6 +59,9 @@ export const typography = {
   captionStrong: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;
 
+/** iOS scales text up to 3.6 times, at which a single word no longer fits the screen's width. */
+export const MAX_FONT_SCALE = 2;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { control: 4, panel: 6, dialog: 8, sheet: 10, round: 999 } as const;
