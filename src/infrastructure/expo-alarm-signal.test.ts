@@ -33,8 +33,9 @@ it('repeats the vibration', () => {
   expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
 });
 
-it('stops the sound and the vibration', () => {
+it('stops the sound and the vibration', async () => {
   const stopSignal = expoAlarmSignal.startSignal('co');
+  await jest.runAllTimersAsync();
 
   stopSignal();
 

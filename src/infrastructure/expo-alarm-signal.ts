@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 
@@ -16,21 +16,27 @@ let keepAwakeCount = 0;
 export const expoAlarmSignal: AlarmSignal = {
   startSignal(hazard) {
     let isStopped = false;
-    const player = createAudioPlayer(sounds[hazard]);
-    player.loop = true;
-    // Playback waits for the mode, because the silent switch would otherwise mute its start.
+    let player: AudioPlayer | undefined;
+
+    function playSound() {
+      if (isStopped) return;
+      player = createAudioPlayer(sounds[hazard]);
+      player.loop = true;
+      player.play();
+    }
+
+    // Playback waits for the mode, because the silent switch would otherwise mute its start. An
+    // audio failure thus rejects a promise, and cannot replace the Alarm Screen with an error.
     void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' }).finally(
-      () => {
-        if (!isStopped) player.play();
-      },
+      playSound,
     );
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);
 
     return () => {
       isStopped = true;
       Vibration.cancel();
-      player.pause();
-      player.release();
+      player?.pause();
+      player?.release();
     };
   },
 
