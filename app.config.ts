@@ -5,9 +5,19 @@ const DEVICE_HOTSPOT_HOST = '192.168.4.1';
 
 const { env } = process;
 
-if (env.EAS_BUILD_PROFILE && !env.LARUM_SERVER_URL?.startsWith('https://')) {
+// Xcode and Gradle bundle a release with `expo export:embed`. EAS also names its profile.
+const isReleaseBuild =
+  process.argv.includes('export:embed') ||
+  ['preview', 'production'].includes(env.EAS_BUILD_PROFILE ?? '');
+
+if (isReleaseBuild && !env.LARUM_SERVER_URL?.startsWith('https://')) {
   throw new Error('LARUM_SERVER_URL must be set to an https:// URL for a release build');
 }
+
+// The plugin uploads source maps during a release build, and fails the build if it has no token.
+const sentryPlugins: ExpoConfig['plugins'] = env.SENTRY_AUTH_TOKEN
+  ? [['@sentry/react-native/expo', { organization: env.SENTRY_ORG, project: env.SENTRY_PROJECT }]]
+  : [];
 
 const locationReason =
   'Larum checks whether you’re home, to allow alarm tests and to decide when to alert your contacts.';
@@ -85,7 +95,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: locationReason,
         locationAlwaysAndWhenInUsePermission: locationReason,
         locationAlwaysPermission: locationReason,
-        motionUsagePermission: false,
+        // Never requested. The module links Core Motion, so the App Store requires a text.
+        motionUsagePermission: 'Larum doesn’t use your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
@@ -107,7 +118,9 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: env.GOOGLE_MAPS_API_KEY }],
     'react-native-wifi-reborn',
     ['./plugins/with-hotspot-cleartext', { host: DEVICE_HOTSPOT_HOST }],
-    'expo-localization',
+    // The text is English, and charts and level scales must not be mirrored.
+    ['expo-localization', { supportsRTL: false }],
+    ...sentryPlugins,
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: {
