@@ -1,14 +1,12 @@
 import type { Services } from '@/application/services';
 import { expoPhone } from '@/infrastructure/expo-phone';
 
+import { storageKeys } from './storage-keys';
 import { showSystemBanner } from './system-banner';
 
-const SESSION_TOKEN_KEY = 'larum-dev-session-token';
-const PUSH_TOKEN_KEY = 'larum-dev-push-token';
-
 export function getBrowserPushToken(): string {
-  const token = localStorage.getItem(PUSH_TOKEN_KEY) ?? `dev-browser-${Math.random()}`;
-  localStorage.setItem(PUSH_TOKEN_KEY, token);
+  const token = localStorage.getItem(storageKeys.pushToken) ?? `dev-browser-${Math.random()}`;
+  localStorage.setItem(storageKeys.pushToken, token);
   return token;
 }
 
@@ -30,9 +28,9 @@ const doNothing = () => undefined;
 /** What the phone's own apps and hardware would do. A banner names each action. */
 export const browserPhoneServices = {
   tokenStorage: {
-    readToken: () => Promise.resolve(localStorage.getItem(SESSION_TOKEN_KEY) ?? undefined),
-    writeToken: (token) => Promise.resolve(localStorage.setItem(SESSION_TOKEN_KEY, token)),
-    deleteToken: () => Promise.resolve(localStorage.removeItem(SESSION_TOKEN_KEY)),
+    readToken: () => Promise.resolve(localStorage.getItem(storageKeys.sessionToken) ?? undefined),
+    writeToken: (token) => Promise.resolve(localStorage.setItem(storageKeys.sessionToken, token)),
+    deleteToken: () => Promise.resolve(localStorage.removeItem(storageKeys.sessionToken)),
   },
   phone: {
     ...expoPhone,

@@ -1,9 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 
 import { setControls, useControls, type StandInControls } from '../stand-ins/controls';
+import { storageKeys } from './storage-keys';
 import { hideSystemBanner } from './system-banner';
-
-const STORAGE_KEY = 'larum-dev-controls';
 
 declare global {
   interface Window {
@@ -18,10 +17,12 @@ declare global {
 
 /** Keeps the stand-in controls across reloads, and exposes them to Playwright. */
 export function connectStoredControls(): void {
-  setControls(JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<StandInControls>);
+  setControls(
+    JSON.parse(localStorage.getItem(storageKeys.controls) ?? '{}') as Partial<StandInControls>,
+  );
 
   useControls.subscribe((controls) => {
-    localStorage.setItem(STORAGE_KEY, JSON.stringify(controls));
+    localStorage.setItem(storageKeys.controls, JSON.stringify(controls));
     // On a phone these settings change outside the app, which reads them again on its return.
     focusManager.onFocus();
   });

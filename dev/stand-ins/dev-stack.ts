@@ -3,16 +3,18 @@ import { create } from 'axios';
 import { createHttpProvisioner } from '@/infrastructure/http-provisioner';
 import type { PushWebhookRequest } from '@/models';
 
-const SERVER_PORT_OFFSET = -1;
-const SIMULATOR_PORT_OFFSET = 9;
+import { ports } from '../scripts/addresses';
+
 const PUSH_RETRY_DELAY_MS = 2_000;
 
 /** The dev server and the simulator listen beside the bundler that served the app. */
 export function getDevStackUrls(bundlerHost: string) {
   const [hostname, port] = bundlerHost.split(':');
+  // A bundle has no LARUM_DEV_PORT, so `ports` holds the defaults here.
+  const portOffset = Number(port) - ports.app;
   return {
-    serverUrl: `http://${hostname}:${Number(port) + SERVER_PORT_OFFSET}`,
-    simulatorUrl: `http://${hostname}:${Number(port) + SIMULATOR_PORT_OFFSET}`,
+    serverUrl: `http://${hostname}:${ports.server + portOffset}`,
+    simulatorUrl: `http://${hostname}:${ports.simulator + portOffset}`,
   };
 }
 

@@ -1,14 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { DeliveryChannels } from '@/models/api-schema';
+import { storageKeys } from '@dev/browser/storage-keys';
 import { urls } from '@dev/scripts/addresses';
 import type { StandInControls } from '@dev/stand-ins/controls';
 
 import { createHttpClient } from './http-client';
 import { TestAccount } from './test-account';
 
-const SESSION_TOKEN_KEY = 'larum-dev-session-token';
-const CONTROLS_KEY = 'larum-dev-controls';
 // Metro builds the bundle on the first request when the tests attach to `npm run dev`.
 const FIRST_RENDER_TIMEOUT_MS = 150_000;
 
@@ -21,11 +20,11 @@ export type OpenAppOptions = {
 
 /** Starts a new installation of the app. `page.reload()` restarts it with its stored data. */
 export async function openApp(page: Page, { account, route = '/', controls = {} }: OpenAppOptions) {
-  const localStorage = [{ name: CONTROLS_KEY, value: JSON.stringify(controls) }];
+  const localStorage = [{ name: storageKeys.controls, value: JSON.stringify(controls) }];
   if (account) {
     // The app gets a session of its own, so signing out there leaves `account` usable.
     const { token } = await TestAccount.signIn(account.email, account.password);
-    localStorage.push({ name: SESSION_TOKEN_KEY, value: token });
+    localStorage.push({ name: storageKeys.sessionToken, value: token });
   }
   await page.goto('about:blank');
   await page
@@ -52,7 +51,10 @@ export async function scanQrCode(page: Page, qrText: string) {
 export async function waitForPushToken(page: Page) {
   await expect
     .poll(async () => {
-      const token = await page.evaluate((key) => localStorage.getItem(key), SESSION_TOKEN_KEY);
+      const token = await page.evaluate(
+        (key) => localStorage.getItem(key),
+        storageKeys.sessionToken,
+      );
       return (
         token &&
         createHttpClient(urls.server, token)<DeliveryChannels>('GET', '/v1/me/delivery-channels')

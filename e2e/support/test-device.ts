@@ -1,5 +1,3 @@
-import { subHours } from 'date-fns/subHours';
-
 import type {
   Device,
   DeviceModel,
@@ -10,7 +8,6 @@ import type {
 } from '@/models/api-schema';
 import { urls } from '@dev/scripts/addresses';
 import type { UnpairedDevice } from '@dev/simulator/control-routes';
-import { devServer } from '@dev/simulator/dev-server-client';
 import type { DeviceSettings, Episode } from '@dev/simulator/schemas';
 
 import { createHttpClient } from './http-client';
@@ -75,7 +72,7 @@ export class TestDevice {
   }
 
   /** Sends ten minutes of back-dated readings and returns the warning Event. */
-  async sendEpisode(episode: Episode) {
+  async sendEpisode(episode: Exclude<Episode, 'normalAir'>) {
     await sendSimulatorRequest('POST', `${this.simulatorPath}/episodes/${episode}`);
     return this.getLatestEvent(episode === 'poorAir' ? 'iaqPoor' : 'coElevated');
   }
@@ -87,11 +84,7 @@ export class TestDevice {
 
   /** Disconnects the device an hour ago and runs the sweep. `isConnected: true` reverses it. */
   async takeOffline() {
-    await this.updateSettings({ isConnected: false });
-    const lastSeenAt = subHours(new Date(), 1);
-    await devServer.replaceReadings(this, { hourCount: 1, endsAt: lastSeenAt });
-    await devServer.setDeviceFacts(this, { lastSeenAt });
-    await devServer.runJob('offline');
+    await sendSimulatorRequest('POST', `${this.simulatorPath}/outage`);
   }
 
   getDetails() {
