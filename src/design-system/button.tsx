@@ -27,6 +27,9 @@ interface Palette {
 
 const minHeights = { compact: sizes.touchTarget, regular: sizes.button, large: sizes.listRow };
 
+// Keeps the label of a large button on one line.
+const MAX_LARGE_LABEL_FONT_SCALE = 1.5;
+
 const { transparent } = colors;
 
 function getPalette(variant: ButtonVariant, tone: Tone): Palette {
@@ -83,6 +86,7 @@ export function Button({
         variant={size === 'compact' ? 'label' : 'action'}
         color={palette.label}
         align="center"
+        maxFontSizeMultiplier={size === 'large' ? MAX_LARGE_LABEL_FONT_SCALE : undefined}
         style={[styles.label, size === 'large' && styles.largeLabel]}
       >
         {label}

@@ -30,10 +30,18 @@ const maxFontScales: Partial<Record<TextVariant, number>> = {
   heading: 1.7,
 };
 
-export function Text({ variant = 'body', color, align, isTabular, style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  color,
+  align,
+  isTabular,
+  maxFontSizeMultiplier = maxFontScales[variant] ?? MAX_FONT_SCALE,
+  style,
+  ...props
+}: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: color ?? defaultColors[variant], textAlign: align },
