@@ -18,13 +18,13 @@ export function Dialog({ isOpen, onClose, title, message, children }: DialogProp
   return (
     <Overlay isOpen={isOpen} onClose={onClose} label={title} placement="center">
       <View style={styles.dialog}>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
           <Text>{message}</Text>
-          <View style={styles.actions}>{children}</View>
         </ScrollView>
+        <View style={styles.actions}>{children}</View>
       </View>
     </Overlay>
   );
@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.dialog,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  actions: { gap: spacing.sm, marginTop: spacing.lg },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
+  actions: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Text } from './text';
-import { pressedStyle, sizes, tones } from './tokens';
+import { pressedStyle, sizes, spacing, tones } from './tokens';
 
 export interface LinkAction {
   label: string;
@@ -24,5 +24,10 @@ export function LinkButton({ label, onPress, color }: LinkAction & { color?: str
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
+  button: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+  },
 });

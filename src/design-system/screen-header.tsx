@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { contentColumnStyle, sizes, spacing } from './tokens';
 
+// The header does not scroll, so a larger title would take room from the content.
+const MAX_TITLE_FONT_SCALE = 1.4;
+
 interface ScreenHeaderProps {
   /** A string is shown as the screen's heading. */
   title?: ReactNode;
@@ -17,7 +20,13 @@ export function ScreenHeader({ title, leading, trailing }: ScreenHeaderProps) {
       <View style={styles.side}>{leading}</View>
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <Text role="heading" variant="heading" align="center" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : (
