@@ -6,6 +6,7 @@ import (
 	"math"
 	"strconv"
 	"strings"
+	"time"
 	"unicode"
 )
 
@@ -26,14 +27,15 @@ func (o *optional[T]) UnmarshalJSON(data []byte) error {
 	return nil
 }
 
-// number is an optional JSON number. One that overflows is infinite, so it counts as over-range.
+// number is an optional JSON number, bare or quoted. One that overflows is infinite, hence over-range.
 type number struct {
 	value *float64
 }
 
 // UnmarshalJSON never fails.
 func (n *number) UnmarshalJSON(data []byte) error {
-	if decoded, err := strconv.ParseFloat(string(data), 64); !errors.Is(err, strconv.ErrSyntax) {
+	decoded, err := strconv.ParseFloat(strings.Trim(string(data), `" `), 64)
+	if !errors.Is(err, strconv.ErrSyntax) && !math.IsNaN(decoded) {
 		n.value = &decoded
 	}
 	return nil
@@ -54,6 +56,15 @@ func decodeString(data json.RawMessage) string {
 		return ""
 	}
 	return text
+}
+
+// decodeTime accepts RFC 3339, also with a space for the T or with the offset of strftime's %z.
+func decodeTime(data json.RawMessage) (time.Time, error) {
+	text := strings.Replace(strings.Trim(string(data), `"`), " ", "T", 1)
+	if decoded, err := time.Parse(time.RFC3339, text); err == nil {
+		return decoded, nil
+	}
+	return time.Parse("2006-01-02T15:04:05Z0700", text)
 }
 
 // sanitizeText removes control characters, of which PostgreSQL refuses NUL, and truncates text.

@@ -81,10 +81,9 @@ func parseMessage(raw *api.DeviceMessage, now time.Time) (*rules.Message, error)
 
 // parseTimestamp returns now for an implausible ts. An old reading keeps its ts, which discards it.
 func parseTimestamp(raw *api.DeviceMessage, now time.Time) time.Time {
-	var ts time.Time
-	isReadable := ts.UnmarshalJSON(raw.TS) == nil && !ts.IsZero()
+	ts, err := decodeTime(raw.TS)
 	isTooOld := now.Sub(ts) > rules.MaxMessageAge && raw.Type != api.DeviceMessageTypeReading
-	if !isReadable || isTooOld || ts.Sub(now) > maxClockLead {
+	if err != nil || isTooOld || ts.Sub(now) > maxClockLead {
 		ts = now
 	}
 	// PostgreSQL stores microseconds, and a repeated ts must equal the stored one.

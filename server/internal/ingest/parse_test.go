@@ -27,6 +27,8 @@ func TestImplausibleAlarmTimeBecomesReceiptTime(t *testing.T) {
 		`"2026-01-14T12:05:01Z"`:      0,
 		`"2026-01-07T11:59:59Z"`:      0,
 		`"2026-01-14T13:05:00+01:00"`: 5 * time.Minute,
+		`"2026-01-14T12:59:00+0100"`:  -time.Minute,
+		`"2026-01-14 11:59:00Z"`:      -time.Minute,
 		`"2026-01-07T12:00:00Z"`:      -7 * 24 * time.Hour,
 	} {
 		actual := parseTimestamp(&api.DeviceMessage{Type: api.DeviceMessageTypeAlarm, TS: []byte(ts)}, receivedAt)
@@ -40,6 +42,10 @@ func TestReadingKeepsValuesBesideBadOnes(t *testing.T) {
 		`{"tempC":0,"humidityPct":127.5,"tvocPpb":120.6,"co2eqPpm":"high","coPpm":null,"extra":[]}`)
 
 	assert.Equal(t, airquality.Measurements{TempC: new(0.0), TvocPpb: new(121)}, message.Measurements)
+}
+
+func TestQuotedNumberIsRead(t *testing.T) {
+	assert.Equal(t, new(450), parsePayload(t, api.DeviceMessageTypeAlarm, `{"hazard":"co","coPpm":"450"}`).Measurements.CoPpm)
 }
 
 func TestOnlyCoAboveItsRangeIsOverRange(t *testing.T) {
@@ -71,7 +77,7 @@ func TestOnlyReadableActiveHazardsAreFullList(t *testing.T) {
 }
 
 func TestImplausibleBatteryLevelIsMissing(t *testing.T) {
-	for _, value := range []string{`255`, `-1`, `null`, `"full"`} {
+	for _, value := range []string{`255`, `-1`, `null`, `"full"`, `"NaN"`} {
 		assert.Nil(t, parsePayload(t, api.DeviceMessageTypeHeartbeat, `{"batteryPct":`+value+`}`).Heartbeat.BatteryPct, value)
 	}
 }
