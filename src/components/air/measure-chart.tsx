@@ -8,9 +8,10 @@ import {
   useChartQuery,
   type ChartPeriod,
 } from '@/application/queries/air-queries';
+import { useLatestReading } from '@/application/queries/device-queries';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { Card, Icon, SegmentedControl, Skeleton, spacing, Text } from '@/design-system';
-import type { Device, Measure } from '@/models';
+import type { Device, Measure, Reading } from '@/models';
 
 import { buildChartGeometry, CHART_HEIGHT } from './chart-geometry';
 import { ChartPlot } from './chart-plot';
@@ -18,7 +19,7 @@ import { ChartScrubber } from './chart-scrubber';
 import type { ChartInput } from './chart-view-model';
 import { useDeviceConfidence } from './use-device-confidence';
 import { useRefetchOnReading } from './use-refetch-on-reading';
-import { hasCoProblem } from '../device-problems';
+import { hasCoProblem } from '@/models/device-problems';
 import { InlineFailure } from '../inline-failure';
 
 const READOUT_HEIGHT = 40;
@@ -76,18 +77,19 @@ function ChartContent({ device, period, measure }: ChartContentProps) {
 }
 
 /** The measure that is a problem, else the one that changes most in a day. */
-function getDefaultMeasure(device: Device): Measure | undefined {
-  const { capabilities, latestReading } = device;
+function getDefaultMeasure(device: Device, reading: Reading | undefined): Measure | undefined {
+  const { capabilities } = device;
   if (hasCoProblem(device)) return 'coPpm';
   if (!capabilities.monitorsAir) return capabilities.measures[0];
-  return latestReading?.worstMeasure ?? 'tvocPpb';
+  return reading?.worstMeasure ?? 'tvocPpb';
 }
 
 /** One chart for each measure of `device`. The `week` period needs a subscription. */
 export function MeasureChart({ device, period }: { device: Device; period: ChartPeriod }) {
   const { t } = useTranslation();
   const [selectedMeasure, setSelectedMeasure] = useState<Measure>();
-  const measure = selectedMeasure ?? getDefaultMeasure(device);
+  const reading = useLatestReading(device);
+  const measure = selectedMeasure ?? getDefaultMeasure(device, reading);
   if (!measure) return null;
 
   const options = device.capabilities.measures.map((value) => ({

@@ -66,6 +66,12 @@ it('widens the range of today to include the live value', () => {
   expect(view?.caption).toBe('19.8–23.0 today');
 });
 
+it('calls a range that rounds to one value unchanged', () => {
+  const view = getView('humidityPct', {}, { summary: { humidityPct: { min: 45.8, max: 46.3 } } });
+
+  expect(view?.caption).toBe('No change today');
+});
+
 it('writes a range that starts below zero without a dash', () => {
   const view = getView('tempC', { tempC: -2 }, { summary: { tempC: { min: -4, max: -1 } } });
 

@@ -67,11 +67,13 @@ function assessValue(
     // The summary is polled, so a live value can lie outside it.
     const value = reading[measure];
     const liveRange = { min: Math.min(range.min, value), max: Math.max(range.max, value) };
-    if (liveRange.min === liveRange.max)
-      return { isMuted: false, caption: t('measures.unchangedToday') };
+    const rangeText = formatRange(measure, liveRange, unit);
+    const isUnchanged = rangeText === formatMeasureValue(measure, value, unit);
     return {
       isMuted: false,
-      caption: t('measures.today', { range: formatRange(measure, liveRange, unit) }),
+      caption: isUnchanged
+        ? t('measures.unchangedToday')
+        : t('measures.today', { range: rangeText }),
     };
   }
 

@@ -1,7 +1,7 @@
 import { useAirConfidence } from '@/application/use-air-confidence';
 import type { Device } from '@/models';
 
-import { isUnreliable } from '../device-problems';
+import { isUnreliable } from '@/models/device-problems';
 
 /** As `useAirConfidence`. The air of an offline or unreliable device is not called good either. */
 export function useDeviceConfidence(device: Device) {

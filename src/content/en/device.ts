@@ -39,7 +39,7 @@ export const device = {
     },
     peak: '24-hour peak {{value}}',
     recentPeak: {
-      title: 'Carbon monoxide reached {{level}} {{age}}',
+      title: 'Carbon monoxide reached {{level}}',
       elevated: 'It can build up again. Have anything that burns fuel checked before you use it.',
       high: 'It can build up again. If nobody has checked the source, stay out and call for help.',
     },

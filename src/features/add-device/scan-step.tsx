@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/application/use-announcement';
 import { ScreenIntro } from '@/components/screen-intro';
 import { Banner, Button } from '@/design-system';
 import type { DeviceIdentity } from '@/models';
@@ -21,6 +22,7 @@ export function ScanStep({ flow, hasCameraAccess, onIdentified, onTypeSerial }: 
   const { t } = useTranslation();
   const { problem, isChecking, handleScan, checkIdentity } = useScanController(onIdentified);
   const retryIdentity = problem?.retryIdentity;
+  useAnnouncement(problem?.title);
 
   const footer = (
     <Button

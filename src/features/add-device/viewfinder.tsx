@@ -59,7 +59,7 @@ export function Viewfinder({ hasCameraAccess, isChecking, ...scannerProps }: Vie
           />
         </Svg>
         {isChecking ? (
-          <View aria-live="polite" style={styles.status}>
+          <View accessible aria-live="polite" style={styles.status}>
             <ActivityIndicator aria-hidden color={colors.text} />
             <Text variant="label" align="center">
               {t('addDevice.scan.checking')}

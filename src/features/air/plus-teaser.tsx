@@ -14,7 +14,7 @@ export function openSubscription(): void {
 export function PlusTeaser({ discountPct }: { discountPct: number }) {
   const { t } = useTranslation();
   const lock = (
-    <View role="img" aria-label={t('air.teaser.locked')}>
+    <View accessible role="img" aria-label={t('air.teaser.locked')}>
       <Icon icon={Lock} size={sizes.iconSmall} color={colors.textCaption} />
     </View>
   );

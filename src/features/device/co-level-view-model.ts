@@ -2,7 +2,7 @@ import { isAfter } from 'date-fns/isAfter';
 import { t } from 'i18next';
 
 import { coBandTones } from '@/components/band-tones';
-import { hasProblem, isUnreliable } from '@/components/device-problems';
+import { hasProblem, isUnreliable } from '@/models/device-problems';
 import { formatMeasure } from '@/content/format-measure';
 import { joinDetails } from '@/content/format-text';
 import { formatAge, formatTime } from '@/content/format-time';

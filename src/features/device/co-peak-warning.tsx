@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAirSummaryQuery } from '@/application/queries/air-queries';
-import { useNow } from '@/application/use-now';
-import { hasCoProblem } from '@/components/device-problems';
+import { hasCoProblem } from '@/models/device-problems';
 import { eventAppearances } from '@/components/event-appearance';
 import { formatMeasure } from '@/content/format-measure';
-import { formatAge } from '@/content/format-time';
 import { Banner } from '@/design-system';
 import type { Device } from '@/models';
 
 /** After a high or elevated level, a reading of 0 ppm does not mean that the source is gone. */
 export function CoPeakWarning({ device }: { device: Device }) {
   const { t } = useTranslation();
-  const now = useNow();
   const peak = useAirSummaryQuery(device.id).data?.coPeak;
   if (!peak || peak.band === 'none' || peak.band === 'low' || hasCoProblem(device)) return null;
 
@@ -22,7 +19,6 @@ export function CoPeakWarning({ device }: { device: Device }) {
       icon={eventAppearances.co.icon}
       title={t('device.co.recentPeak.title', {
         level: formatMeasure('coPpm', peak.coPpm, 'celsius'),
-        age: formatAge(peak.at, now).toLowerCase(),
       })}
       message={t(`device.co.recentPeak.${peak.band}`)}
     />

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { Freshness } from '@/application/use-freshness';
 import { coBandTones } from '@/components/band-tones';
-import { hasProblem, isUnreliable } from '@/components/device-problems';
+import { hasProblem, isUnreliable } from '@/models/device-problems';
 import { getDeviceStatus } from '@/components/device-status';
 import { joinDetails } from '@/content/format-text';
 import { formatAge, formatTimeOrDate } from '@/content/format-time';

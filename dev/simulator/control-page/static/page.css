@@ -55,6 +55,16 @@ main {
   grid-template-columns: minmax(0, 1fr) 380px;
   gap: 0 32px;
 }
+/* The messages stay in view beside whichever device is being controlled. */
+@media (width >= 900px) {
+  main > :last-child {
+    position: sticky;
+    top: 0;
+    max-height: 100vh;
+    overflow-y: auto;
+  }
+}
+
 @media (width < 900px) {
   main {
     grid-template-columns: minmax(0, 1fr);
