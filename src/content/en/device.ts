@@ -14,7 +14,6 @@ export const device = {
     unreachable: 'Can’t check',
   },
   lastSeen: 'checked in {{age}}',
-  readings: 'Recent readings',
   alarm: {
     sounding: 'Alarm sounding',
     silenced: 'Alarm silenced',

@@ -7,7 +7,7 @@ import { useAnnouncement } from '@/application/use-announcement';
 import { useKeepAwake } from '@/application/use-keep-awake';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { RingHeader } from '@/components/ring-header';
-import { colors, List, ListRow, tones } from '@/design-system';
+import { colors, List, ListRow, tones, useStackedLayout } from '@/design-system';
 import type { DeviceIdentity } from '@/models';
 import { getHotspotSsid } from '@/models/hotspot';
 
@@ -55,6 +55,8 @@ export function ConnectionProgress({ identity, phase: currentPhase }: Connection
     phase,
     status: getPhaseStatus(phase, currentPhase),
   }));
+  // The instruction of the current phase would otherwise be scrolled out of view.
+  const visibleRows = useStackedLayout() ? rows.filter(({ status }) => status !== 'done') : rows;
   useAnnouncement(t(`addDevice.connection.phases.${currentPhase}.title`));
   useKeepAwake();
 
@@ -68,7 +70,7 @@ export function ConnectionProgress({ identity, phase: currentPhase }: Connection
         <DeviceIllustration model={identity.model} size={84} tone="info" />
       </RingHeader>
       <List>
-        {rows.map((row) => (
+        {visibleRows.map((row) => (
           <PhaseRow key={row.phase} identity={identity} {...row} />
         ))}
       </List>

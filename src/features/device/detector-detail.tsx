@@ -37,7 +37,11 @@ export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
   const hasAlarm = alarmViews.length > 0;
   const hasCoHero = !hasAlarm && hazards.every((hazard) => hazard === 'co');
   const Hero = hasCoHero ? CoHero : VerdictHero;
-  const dayChart = <MeasureChart device={device} period="day" />;
+  const dayChart = (
+    <Section title={t('measures.chart.periods.day')}>
+      <MeasureChart device={device} period="day" />
+    </Section>
+  );
   const testControl = <TestControl device={device} />;
 
   return (
@@ -76,7 +80,7 @@ export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
       {monitorsAir && dayChart}
       <DeviceHealth device={device} />
       {soundingAlarm && testControl}
-      {!monitorsAir && <Section title={t('device.readings')}>{dayChart}</Section>}
+      {!monitorsAir && dayChart}
       <RecentAlerts device={device} />
       <DeviceFacts device={device} />
       {isOwner && (
