@@ -32,7 +32,7 @@ func main() {
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM, syscall.SIGHUP)
-	err := run(ctx, options)
+	err := runServer(ctx, options)
 	isInterrupted := ctx.Err() != nil
 	stop()
 	if err != nil && !isInterrupted {
@@ -41,7 +41,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context, options options) (err error) {
+func runServer(ctx context.Context, options options) (err error) {
 	data, err := sample.LoadData(options.sampleDataPath)
 	if err != nil {
 		return err
@@ -72,5 +72,5 @@ func run(ctx context.Context, options options) (err error) {
 		return err
 	}
 	server := devServer{databaseURL: database.formatPoolURL(), publicURL: "http://" + net.JoinHostPort(publicHost, options.port)}
-	return server.run(ctx, data, listener)
+	return server.prepareAndServe(ctx, data, listener)
 }

@@ -33,8 +33,8 @@ type devServer struct {
 	publicURL string
 }
 
-// run migrates the database, seeds it once, and serves on listener until ctx ends.
-func (d devServer) run(ctx context.Context, data *sample.Data, listener net.Listener) error {
+// prepareAndServe migrates the database, seeds it once, and serves on listener until ctx ends.
+func (d devServer) prepareAndServe(ctx context.Context, data *sample.Data, listener net.Listener) error {
 	if err := postgres.Migrate(ctx, d.databaseURL); err != nil {
 		return err
 	}

@@ -38,7 +38,7 @@ func startDevServer(t *testing.T, databaseURL string) sampleOwner {
 	var running sync.WaitGroup
 	running.Go(func() {
 		defer listener.Close()
-		assert.NoError(t, server.run(ctx, data, listener))
+		assert.NoError(t, server.prepareAndServe(ctx, data, listener))
 	})
 	stopServer := func() {
 		cancel()

@@ -3,13 +3,11 @@ package apptest
 import (
 	"crypto/rand"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"larum.app/server/api"
-	"larum.app/server/internal/apptest/fake"
 )
 
 // The addresses of the contact that AddContact creates.
@@ -87,43 +85,4 @@ func (h *Household) ListEvents(tb testing.TB) []api.Event {
 // BuildEventPath returns the path of an Event, followed by suffix.
 func BuildEventPath(eventID uuid.UUID, suffix string) string {
 	return "/v1/events/" + eventID.String() + suffix
-}
-
-// WaitForDeliveries waits until every delivery is sent or has failed.
-func (s *Server) WaitForDeliveries(tb testing.TB) {
-	tb.Helper()
-	WaitUntil(tb, "no delivery is pending", func() bool { return s.CountRows(tb, "deliveries WHERE status = 'pending'") == 0 })
-}
-
-// WaitForPushes waits for the deliveries and returns every push that was sent.
-func (s *Server) WaitForPushes(tb testing.TB) []fake.Push {
-	tb.Helper()
-	s.WaitForDeliveries(tb)
-	return s.Push.ListMessages()
-}
-
-// RemoveLastMember removes the member who joined last.
-func (h *Household) RemoveLastMember(tb testing.TB) {
-	tb.Helper()
-	members := Decode[api.MembershipList](tb, h.Owner.Get(tb, BuildHomePath(h.HomeID, "/members"))).Items
-	h.Owner.Delete(tb, BuildHomePath(h.HomeID, "/members/"+members[len(members)-1].ID.String())).RequireSuccess(tb)
-}
-
-// WaitForPushTitles is WaitForPushes for the titles only.
-func (s *Server) WaitForPushTitles(tb testing.TB) []string {
-	tb.Helper()
-	var titles []string
-	for _, push := range s.WaitForPushes(tb) {
-		titles = append(titles, push.Title)
-	}
-	return titles
-}
-
-// RunJobAfter advances the clock and runs a job. It first waits for the deliveries, because a lease
-// that the advance expires would be sent twice.
-func (s *Server) RunJobAfter(tb testing.TB, delay time.Duration, name string) {
-	tb.Helper()
-	s.WaitForDeliveries(tb)
-	s.Clock.Advance(delay)
-	s.RunJob(tb, name)
 }

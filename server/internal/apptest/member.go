@@ -43,3 +43,10 @@ func (s *Server) WaitForCodes(tb testing.TB, address string, codeCount int) []st
 	})
 	return codes
 }
+
+// RemoveLastMember removes the member who joined last.
+func (h *Household) RemoveLastMember(tb testing.TB) {
+	tb.Helper()
+	members := Decode[api.MembershipList](tb, h.Owner.Get(tb, BuildHomePath(h.HomeID, "/members"))).Items
+	h.Owner.Delete(tb, BuildHomePath(h.HomeID, "/members/"+members[len(members)-1].ID.String())).RequireSuccess(tb)
+}

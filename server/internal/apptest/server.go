@@ -41,11 +41,11 @@ type Server struct {
 	Config config.Config
 	Clock  *clockwork.FakeClock
 	// Pool is for the queries of the test.
-	Pool  *pgxpool.Pool
-	Mail  *fake.MailCatcher
-	Push  *fake.PushGateway
-	Sms   *fake.SmsGateway
-	Store *Store
+	Pool     *pgxpool.Pool
+	Mail     *fake.MailCatcher
+	Push     *fake.PushGateway
+	Sms      *fake.SmsGateway
+	Receipts *ReceiptVerifier
 	// Stop shuts the instance down as SIGTERM does. It also runs when the test ends.
 	Stop func()
 }
@@ -63,7 +63,7 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 
 	shared := Server{
 		Config: settings, Clock: clock, Pool: postgrestest.OpenPool(tb, databaseURL),
-		Mail: mailCatcher, Push: &fake.PushGateway{Clock: clock}, Sms: &fake.SmsGateway{Clock: clock}, Store: &Store{},
+		Mail: mailCatcher, Push: &fake.PushGateway{Clock: clock}, Sms: &fake.SmsGateway{Clock: clock}, Receipts: &ReceiptVerifier{},
 	}
 	return shared.StartInstance(tb, options...)
 }
@@ -91,7 +91,7 @@ func (s *Server) StartInstance(tb testing.TB, options ...Option) *Server {
 		Logger:   slog.New(slog.NewTextHandler(tb.Output(), nil)),
 		Push:     s.Push,
 		Sms:      s.Sms,
-		Receipts: s.Store,
+		Receipts: s.Receipts,
 	}
 	for _, option := range options {
 		option(&instance.Config, &dependencies)

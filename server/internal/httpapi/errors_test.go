@@ -15,7 +15,7 @@ import (
 
 func TestRefusalsHaveTheirStatusCodes(t *testing.T) {
 	home := apptest.StartHousehold(t, api.DeviceModelCoIaq)
-	home.Store.IsUnreachable.Store(true)
+	home.Receipts.IsUnreachable.Store(true)
 	duplicate := api.SignUpRequest{Email: home.Owner.Email, DisplayName: "Ann", Password: apptest.Password}
 
 	for expected, response := range map[int]apptest.Response{

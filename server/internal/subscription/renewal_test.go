@@ -29,7 +29,7 @@ func TestJobsVerifyOnlyReceiptsNearExpiry(t *testing.T) {
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {
 			server, user, receipt := startSubscriber(t)
-			server.Store.SetStatus(receipt, subscription.ReceiptStatus{Active: true, ExpiresAt: renewedExpiry})
+			server.Receipts.SetStatus(receipt, subscription.ReceiptStatus{Active: true, ExpiresAt: renewedExpiry})
 			server.Clock.Advance(apptest.SubscriptionPeriod + testCase.sinceExpiry)
 
 			server.RunJob(t, testCase.job)
@@ -41,7 +41,7 @@ func TestJobsVerifyOnlyReceiptsNearExpiry(t *testing.T) {
 
 func TestJobEndsRefundedSubscription(t *testing.T) {
 	server, user, receipt := startSubscriber(t)
-	server.Store.SetStatus(receipt, subscription.ReceiptStatus{Active: false})
+	server.Receipts.SetStatus(receipt, subscription.ReceiptStatus{Active: false})
 	server.Clock.Advance(apptest.SubscriptionPeriod - day)
 
 	server.RunJob(t, "receipts")
@@ -51,7 +51,7 @@ func TestJobEndsRefundedSubscription(t *testing.T) {
 
 func TestJobFailsAndKeepsSubscriptionWhenStoreIsUnreachable(t *testing.T) {
 	server, user, _ := startSubscriber(t)
-	server.Store.IsUnreachable.Store(true)
+	server.Receipts.IsUnreachable.Store(true)
 	server.Clock.Advance(apptest.SubscriptionPeriod - day)
 
 	require.Error(t, server.App.Jobs.RunByName(t.Context(), "receipts"))

@@ -17,23 +17,23 @@ import (
 // SubscriptionPeriod is how long a subscription from Subscribe lasts.
 const SubscriptionPeriod = 30 * 24 * time.Hour
 
-// Store is a receipt verifier that knows only the receipts that the test sets.
-type Store struct {
+// ReceiptVerifier knows only the receipts that the test sets.
+type ReceiptVerifier struct {
 	IsUnreachable atomic.Bool
 	statuses      sync.Map
 }
 
 // SetStatus sets the answer for receipt.
-func (s *Store) SetStatus(receipt string, status subscription.ReceiptStatus) {
-	s.statuses.Store(receipt, status)
+func (v *ReceiptVerifier) SetStatus(receipt string, status subscription.ReceiptStatus) {
+	v.statuses.Store(receipt, status)
 }
 
 // VerifyReceipt implements subscription.ReceiptVerifier.
-func (s *Store) VerifyReceipt(_ context.Context, _ uuid.UUID, receipt string) (subscription.ReceiptStatus, error) {
-	if s.IsUnreachable.Load() {
+func (v *ReceiptVerifier) VerifyReceipt(_ context.Context, _ uuid.UUID, receipt string) (subscription.ReceiptStatus, error) {
+	if v.IsUnreachable.Load() {
 		return subscription.ReceiptStatus{}, errors.New("store is unreachable")
 	}
-	stored, _ := s.statuses.Load(receipt)
+	stored, _ := v.statuses.Load(receipt)
 	status, _ := stored.(subscription.ReceiptStatus)
 	return status, nil
 }
@@ -41,7 +41,7 @@ func (s *Store) VerifyReceipt(_ context.Context, _ uuid.UUID, receipt string) (s
 // IssueReceipt returns a new receipt that the store reports as active.
 func (s *Server) IssueReceipt() string {
 	receipt := uuid.NewString()
-	s.Store.SetStatus(receipt, subscription.ReceiptStatus{Active: true, ExpiresAt: s.Clock.Now().Add(SubscriptionPeriod)})
+	s.Receipts.SetStatus(receipt, subscription.ReceiptStatus{Active: true, ExpiresAt: s.Clock.Now().Add(SubscriptionPeriod)})
 	return receipt
 }
 

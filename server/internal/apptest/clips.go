@@ -3,34 +3,18 @@ package apptest
 import (
 	"net/http/httptest"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/johannesboyne/gofakes3"
 	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/require"
 
-	"larum.app/server/internal/airquality"
 	"larum.app/server/internal/app"
 	"larum.app/server/internal/config"
-	"larum.app/server/internal/device"
 )
 
 // ClipBucket is the bucket that StartClipStorage creates.
 const ClipBucket = "clips"
-
-// InsertHourlyReadings stores one reading per hour from start. Unlike a device, it can write any age.
-func (s *Server) InsertHourlyReadings(
-	tb testing.TB, deviceID uuid.UUID, start time.Time, hourCount int, measurements airquality.Measurements,
-) {
-	tb.Helper()
-	readings := make([]device.Reading, hourCount)
-	for index := range readings {
-		at := start.Add(time.Duration(index) * time.Hour)
-		readings[index] = device.Reading{DeviceID: deviceID, At: at, Measurements: measurements}
-	}
-	require.NoError(tb, device.InsertReadings(tb.Context(), s.Pool, readings))
-}
 
 // InsertClipEvent stores a motion Event with a clip, which no route accepts any more, and returns its id.
 func (h *Household) InsertClipEvent(tb testing.TB, clipKey string) uuid.UUID {
