@@ -66,3 +66,14 @@ it('reports the reason of a refusal', async () => {
 
   expect(await commands.testDevice('device')).toEqual({ ok: false, reason: 'away' });
 });
+
+it('never sends a command later that could not reach the server', async () => {
+  const { api, commands } = await renderCommandsWithoutSocket();
+  api.failAllRoutes('unreachable');
+  void commands.silenceAlarm('event');
+
+  api.restoreRoutes();
+  await jest.advanceTimersByTimeAsync(2 * COMMAND_TIMEOUT_MS);
+
+  expect(api.records.commands).toEqual([]);
+});

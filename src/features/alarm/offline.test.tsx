@@ -1,4 +1,5 @@
 import { act, cleanup, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { ApiError } from '@/application/services/api-transport';
 import type { DeviceEvent } from '@/models';
@@ -86,6 +87,19 @@ describe('a server slower than the request timeout', () => {
 
     expect(screen.getByText(OFFLINE_TEXT)).toBeVisible();
   });
+});
+
+it('does not confirm an old status because another request succeeded', async () => {
+  await runOnlineSession();
+  await jest.advanceTimersByTimeAsync(millisecondsInHour);
+
+  renderApp({
+    devices: [{ ...device, room: 'Attic' }],
+    prepareApi: (api) => api.hangRoute('GET /v1/homes/{homeId}/status'),
+  });
+  await screen.findByText('Attic');
+
+  expect(screen.queryByText('All clear')).toBeNull();
 });
 
 it('lists a second alarm that only its push reports', async () => {
