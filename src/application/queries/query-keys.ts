@@ -14,10 +14,12 @@ export const queryKeys = {
   testEligibility: (homeId: string) => ['home', homeId, 'testEligibility'],
   /** The prefix of the paged Event lists of one home. */
   eventPages: (homeId: string) => ['home', homeId, 'eventPages'],
+  /** The prefix of every single device. */
+  singleDevices: ['device'],
   device: (deviceId: string) => ['device', deviceId],
   liveReading: (deviceId: string) => ['liveReading', deviceId],
   /** The prefix of every single Event. */
-  events: ['event'],
+  singleEvents: ['event'],
   event: (eventId: string) => ['event', eventId],
   timeline: (eventId: string) => ['timeline', eventId],
 };

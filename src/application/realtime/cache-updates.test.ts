@@ -5,7 +5,7 @@ import { buildAlarm, buildDevice, buildReading, defaultHome } from '@dev/in-memo
 
 import { createQueryClient } from '../queries/query-cache';
 import { queryKeys } from '../queries/query-keys';
-import { applyEvent, applyReading } from './cache-updates';
+import { applyEvent, applyHomeChange, applyReading } from './cache-updates';
 
 const device = buildDevice('coIaq');
 const alarm = buildAlarm(device, 'co');
@@ -72,4 +72,16 @@ it('changes no cache entry but its own for a reading in the same bands', async (
   await jest.advanceTimersByTimeAsync(1);
 
   expect([...changedKeys]).toEqual([queryKeys.liveReading(device.id)]);
+});
+
+it('refetches a displayed device when its home changes', async () => {
+  const queryClient = createQueryClient();
+  const queryFn = jest.fn(() => device);
+  const queryKey = queryKeys.device(device.id);
+  new QueryObserver(queryClient, { queryKey, queryFn, initialData: device }).subscribe(jest.fn());
+
+  applyHomeChange(queryClient, defaultHome.id);
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(queryFn).toHaveBeenCalledTimes(1);
 });

@@ -99,7 +99,8 @@ export function applyAlarmPush(queryClient: QueryClient, eventId: string): void 
 export function applyHomeChange(queryClient: QueryClient, homeId: string): void {
   restartQueries(queryClient, { queryKey: queryKeys.homes });
   restartQueries(queryClient, { queryKey: queryKeys.openAlarms });
-  restartQueries(queryClient, { queryKey: queryKeys.events });
+  restartQueries(queryClient, { queryKey: queryKeys.singleEvents });
+  restartQueries(queryClient, { queryKey: queryKeys.singleDevices });
   restartQueries(queryClient, { queryKey: queryKeys.home(homeId) });
 }
 
