@@ -1,9 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/application/error-message';
+import { hasErrorCode } from '@/application/services/api-transport';
 import { Button, EmptyState, IconHalo, spacing } from '@/design-system';
 
 interface QueryState<Data> {
@@ -21,7 +23,7 @@ interface QueryContentProps<Data> {
   children?: (data: Data) => ReactNode;
 }
 
-/** Shows a query's data if it has any, even if stale; else its error with Retry, or a skeleton. */
+/** Shows a query's data if it has any, even if stale; else its error, or a skeleton. */
 export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>) {
   const { t } = useTranslation();
   // A refetch without data resets `query.error`. Keeping it stops the screen flickering as it polls.
@@ -30,6 +32,16 @@ export function QueryContent<Data>({ query, skeleton, children }: QueryContentPr
   if (error !== lastError) setLastError(error);
 
   if (query.data !== undefined) return children?.(query.data);
+
+  if (hasErrorCode(error, 'notFound')) {
+    return (
+      <EmptyState
+        picture={<IconHalo icon={SearchX} tone="neutral" />}
+        title={t('common.notFound')}
+        message={getErrorMessage(error)}
+      />
+    );
+  }
 
   if (error) {
     return (

@@ -9,6 +9,7 @@ export const common = {
   retry: 'Retry',
   loading: 'Loading',
   loadFailed: 'Couldn’t load this',
+  notFound: 'Nothing here',
   offline: 'Offline — data may be old',
   openSettings: 'Open phone settings',
   showPassword: 'Show password',
