@@ -39,7 +39,7 @@ export function HomeStatusPanel({ devices, ...input }: HomeSummaryInput & { devi
   const { icon, statistic, action, ...summary } = getHomeSummary(input, now);
 
   const footer = action && (
-    <View style={[styles.footer, isStacked && styles.stackedFooter]}>
+    <View style={[styles.footer, (isStacked || !statistic) && styles.stackedFooter]}>
       {statistic && (
         <View style={styles.statistic}>
           <Text variant="caption" color={colors.onColorMuted}>
