@@ -87,6 +87,7 @@ test('signing in during an alarm shows the alarm', async ({ page, account, home,
   await expect(getAlarmScreen(page).getByText('Get everyone outside now')).toBeVisible();
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('button', { name: /^Maple Street/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Back' })).toBeHidden();
 });
 
 test('a more urgent alarm replaces the Alarm Screen without stacking a second one', async ({

@@ -1,7 +1,7 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import HousePlus from 'lucide-react-native/icons/house-plus';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useResetToDashboard } from '@/application/home-selection';
@@ -73,14 +73,13 @@ export function HomesScreen() {
   const { t } = useTranslation();
   const refreshServerData = useRefreshServerData();
   const homesQuery = useHomesQuery();
-  const navigation = useNavigation();
-  // Read once, because screens that open over this one change the answer.
-  const [canGoBack] = useState(() => navigation.canGoBack());
+  // Not `canGoBack`, which also counts an Alarm Screen that is open over this one.
+  const isFirstScreen = useNavigationState(({ routes }) => routes[0]?.name === 'homes/index');
 
   return (
     <Screen
       title={t('homes.title')}
-      exit={canGoBack ? 'back' : 'none'}
+      exit={isFirstScreen ? 'none' : 'back'}
       action={<AccountButton />}
       onRefresh={refreshServerData}
     >
