@@ -126,3 +126,20 @@ test('without a session', async ({ account, home, openApp, captureAlarm }) => {
   });
   await captureAlarm('signed-out', /You’re signed out/);
 });
+
+test('a member, then the home is deleted', async ({
+  account,
+  home,
+  createAccount,
+  openApp,
+  captureAlarm,
+}) => {
+  const member = await createAccount({ displayName: 'Sam' });
+  await home.addMember(member);
+  await (await home.pairDevice('smokeCo')).raiseHazard('smoke');
+  await openApp({ account: member });
+  await captureAlarm('member', /We alerted Alex/);
+
+  await account.sendRequest('DELETE', `/v1/homes/${home.id}`);
+  await captureAlarm('home-lost', /You no longer belong/);
+});

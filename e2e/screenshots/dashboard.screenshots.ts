@@ -42,6 +42,10 @@ test('alarm', async ({ page, home, openApp, captureScreen }) => {
   await smokeAlarm.silenceLocally();
   await expect(page.getByText('Alarm silenced')).toBeVisible();
   await captureScreen('silenced');
+
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(page.getByRole('tab', { name: 'Alarm' })).toBeVisible();
+  await captureScreen('alarm-tab');
 });
 
 test('alarm in another home', async ({ page, home, openApp, captureScreen }) => {
