@@ -37,6 +37,12 @@ it('posts the credentials to the device', async () => {
   ]);
 });
 
+it('forbids caching of the request', async () => {
+  await provisionDevice();
+
+  expect(adapter.mock.lastCall).toMatchObject([{ headers: { 'Cache-Control': 'no-store' } }]);
+});
+
 it.each(['wrongPassword', 'networkNotFound'])('returns the refusal %s', async (reason) => {
   adapter.mockResolvedValue({ data: { ok: false, reason } });
 

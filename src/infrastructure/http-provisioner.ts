@@ -41,7 +41,13 @@ export interface DeviceHotspot {
  * hotspot and, on iOS, until the user has answered the local network prompt.
  */
 async function postCredentials(deviceUrl: string, request: ProvisionRequest, signal: AbortSignal) {
-  const client = create({ baseURL: deviceUrl, timeout: PROVISION_TIMEOUT_MS, signal });
+  const client = create({
+    baseURL: deviceUrl,
+    // iOS can otherwise write the request, and so the Wi-Fi password, to its URL cache.
+    headers: { 'Cache-Control': 'no-store' },
+    timeout: PROVISION_TIMEOUT_MS,
+    signal,
+  });
   for (let attemptCount = 1; ; attemptCount += 1) {
     try {
       return answerSchema.parse((await client.post('/provision', request)).data);
