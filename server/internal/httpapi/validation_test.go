@@ -37,3 +37,12 @@ func TestOverflowingTimestampDoesNotDropAlarm(t *testing.T) {
 
 	assert.Equal(t, api.DeviceStateAlarming, home.GetDevice(t).State)
 }
+
+func TestStringTerminatorAfterBodyDoesNotDropAlarm(t *testing.T) {
+	home := apptest.StartHousehold(t, api.DeviceModelSmokeCo)
+	body := `{"serial":"` + home.Device.Serial + `","type":"alarm","payload":{"hazard":"smoke"}}`
+
+	home.Device.Post(t, apptest.MessagesPath, []byte(body+"\x00")).RequireSuccess(t)
+
+	assert.Equal(t, api.DeviceStateAlarming, home.GetDevice(t).State)
+}
