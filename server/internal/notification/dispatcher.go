@@ -16,6 +16,7 @@ import (
 	"larum.app/server/api"
 	"larum.app/server/internal/change"
 	"larum.app/server/internal/notification/notificationdb"
+	"larum.app/server/internal/postgres"
 )
 
 const (
@@ -136,7 +137,8 @@ func (d *Dispatcher) attemptDelivery(ctx context.Context, delivery *notification
 		d.logger.Warn("delivery attempt failed",
 			"delivery_id", delivery.ID, "channel", delivery.Channel, "attempt", delivery.AttemptCount, "error", sendErr)
 	}
-	if err := d.storeOutcome(ctx, delivery, sendErr, startedAt); err != nil {
+	// A foreign key violation means that the delivery was deleted with its Event or its user.
+	if err := d.storeOutcome(ctx, delivery, sendErr, startedAt); err != nil && !postgres.IsForeignKeyViolation(err) {
 		d.logger.Error("store delivery outcome", "delivery_id", delivery.ID, "error", err)
 	}
 	return sendErr == nil

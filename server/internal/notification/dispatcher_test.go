@@ -7,6 +7,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -98,6 +99,28 @@ func TestRejectedTokenIsDeletedAndMemberIsEmailed(t *testing.T) {
 
 	assert.Zero(t, home.CountRows(t, "push_tokens"))
 	assert.Len(t, home.ListEmailsTo(home.Owner.Email), 1)
+}
+
+func TestFallbackEmailDoesNotDeadlockWithDeletionOfEvent(t *testing.T) {
+	home := apptest.StartHousehold(t, api.DeviceModelSmokeCo)
+	sendCtx, finishSend := context.WithCancel(t.Context())
+	defer finishSend()
+	home.Push.SetInterceptor(func(context.Context, fake.Push) error {
+		<-sendCtx.Done()
+		return notification.ErrTokenRejected
+	})
+	home.RaiseAlarm(t, api.HazardSmoke)
+
+	// A cascading delete takes these two locks, in this order.
+	err := pgx.BeginFunc(t.Context(), home.Pool, func(tx pgx.Tx) error {
+		_, eventErr := tx.Exec(t.Context(), "SELECT FROM events FOR UPDATE")
+		finishSend()
+		home.WaitForBlockedStatement(t)
+		_, deliveryErr := tx.Exec(t.Context(), "SELECT FROM deliveries FOR UPDATE NOWAIT")
+		return errors.Join(eventErr, deliveryErr)
+	})
+
+	assert.NoError(t, err)
 }
 
 func TestPendingPushIsNotSentToRemovedMember(t *testing.T) {

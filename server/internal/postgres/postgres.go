@@ -19,7 +19,10 @@ import (
 	"larum.app/server/migrations"
 )
 
-const uniqueViolationCode = "23505"
+const (
+	foreignKeyViolationCode = "23503"
+	uniqueViolationCode     = "23505"
+)
 
 // keepaliveSettings make PostgreSQL release the locks of an instance whose host vanished within 25 s.
 // The default of two hours would block its devices and its jobs on every other instance.
@@ -100,8 +103,17 @@ func Migrate(ctx context.Context, databaseURL string) error {
 
 // IsUniqueViolation reports whether err is the violation of a unique constraint.
 func IsUniqueViolation(err error) bool {
+	return hasErrorCode(err, uniqueViolationCode)
+}
+
+// IsForeignKeyViolation reports whether err is a reference to a row that does not exist.
+func IsForeignKeyViolation(err error) bool {
+	return hasErrorCode(err, foreignKeyViolationCode)
+}
+
+func hasErrorCode(err error, code string) bool {
 	pgError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && pgError.Code == uniqueViolationCode
+	return ok && pgError.Code == code
 }
 
 // Transact runs operation in a transaction and returns its result once the transaction has committed.
