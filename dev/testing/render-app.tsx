@@ -9,10 +9,10 @@ import { usePreferencesStore } from '@/store/preferences-store';
 import { useSessionStore } from '@/store/session-store';
 
 import { InMemoryApi } from '../in-memory-api';
+import { createTestServices } from './test-services';
 import { buildRecords, SESSION_TOKEN, type Records } from '../in-memory-api/records';
 import { defaultControls, useControls, type StandInControls } from '../stand-ins/controls';
 import { createStandInPushNotifications } from '../stand-ins/push-notifications';
-import { createTestServices } from './test-services';
 
 /** Records default to one owner with one empty home. */
 interface RenderOptions extends Partial<Records> {

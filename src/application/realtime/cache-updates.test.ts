@@ -3,9 +3,9 @@ import { QueryObserver } from '@tanstack/react-query';
 import type { DeviceEvent } from '@/models';
 import { buildAlarm, buildDevice, buildReading, defaultHome } from '@dev/in-memory-api/builders';
 
+import { applyEvent, applyHomeChange, applyReading } from './cache-updates';
 import { createQueryClient } from '../queries/query-cache';
 import { queryKeys } from '../queries/query-keys';
-import { applyEvent, applyHomeChange, applyReading } from './cache-updates';
 
 const device = buildDevice('coIaq');
 const alarm = buildAlarm(device, 'co');

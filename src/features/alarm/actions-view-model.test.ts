@@ -1,7 +1,7 @@
+import type { Alarm } from '@/application/alarm/alarm';
 import { alarmPhaseValues } from '@/models';
 
 import { listAlarmActions } from './actions-view-model';
-import type { Alarm } from '@/application/alarm/alarm';
 
 function listActions(alarm: Partial<Alarm>, scaledHeight = 844) {
   return listAlarmActions(

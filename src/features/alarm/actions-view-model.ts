@@ -1,6 +1,6 @@
+import type { Alarm } from '@/application/alarm/alarm';
 import { getThreat } from '@/models/alarm-type';
 
-import type { Alarm } from '@/application/alarm/alarm';
 import { getStage, type AlarmContext, type AlarmStage } from './alarm-view-model';
 
 type ActionName = 'call' | 'silence' | 'resolve' | 'openDevice' | 'openDetail' | 'signIn';

@@ -1,9 +1,9 @@
 import { addSeconds } from 'date-fns/addSeconds';
 
+import type { Alarm } from '@/application/alarm/alarm';
 import { alarm as alarmTexts } from '@/content/en/alarm';
 import { hazardValues } from '@/models';
 
-import type { Alarm } from '@/application/alarm/alarm';
 import { getAlarmView, type AlarmContext } from './alarm-view-model';
 
 const now = new Date('2027-01-09T21:42:00Z');

@@ -4,6 +4,7 @@ import { isAfter } from 'date-fns/isAfter';
 import { max } from 'date-fns/max';
 import { t } from 'i18next';
 
+import type { Alarm } from '@/application/alarm/alarm';
 import { eventAppearances } from '@/components/event-appearance';
 import { formatMeasure } from '@/content/format-measure';
 import { joinDetails } from '@/content/format-text';
@@ -12,8 +13,6 @@ import type { Tone } from '@/design-system';
 import type { TimelineEntry } from '@/models';
 import { getThreat } from '@/models/alarm-type';
 import { isHazard } from '@/models/hazard';
-
-import type { Alarm } from '@/application/alarm/alarm';
 
 const NO_BREAK_SPACE = '\u00A0';
 

@@ -2,19 +2,19 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router, useNavigationContainerRef, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { convertPush, type Alarm } from '@/application/alarm/alarm';
 import {
   PushedAlarmsContext,
   type PushedAlarm,
   type PushedAlarms,
 } from '@/application/alarm/use-open-alarms';
 import { hasOpenHomeScreen } from '@/application/home-selection';
-import { applyAlarmPush } from '@/application/realtime/cache-updates';
 import { usePushListener } from '@/application/push/use-push-listener';
+import { applyAlarmPush } from '@/application/realtime/cache-updates';
 import type { PushData } from '@/models';
 import { selectHome } from '@/store/preferences-store';
 import { useIsSignedIn } from '@/store/session-store';
 
-import { convertPush, type Alarm } from '@/application/alarm/alarm';
 import { getPushRoute } from './push-route';
 import { useAlarmNavigation } from './use-alarm-navigation';
 

@@ -1,6 +1,6 @@
+import type { Alarm } from '@/application/alarm/alarm';
 import type { TimelineEntry } from '@/models';
 
-import type { Alarm } from '@/application/alarm/alarm';
 import { listAlarmNotes } from './notes-view-model';
 
 const now = new Date();

@@ -1,10 +1,10 @@
 import { t } from 'i18next';
 
+import type { Alarm } from '@/application/alarm/alarm';
 import { formatList } from '@/content/format-text';
 import type { TimelineEntry } from '@/models';
 import { isHazard } from '@/models/hazard';
 
-import type { Alarm } from '@/application/alarm/alarm';
 import { describeResolution, getStage, type AlarmContext } from './alarm-view-model';
 
 export interface AlarmNote {

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
+import type { Alarm } from '@/application/alarm/alarm';
 import { useApi } from '@/application/use-api';
 import { isHazard } from '@/models/hazard';
 import { useIsSignedIn } from '@/store/session-store';
-
-import type { Alarm } from '@/application/alarm/alarm';
 
 /**
  * Returns the function to call on each touch. It tells the server once per notification, because

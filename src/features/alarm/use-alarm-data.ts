@@ -1,25 +1,21 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
 
+import { getNewerAlarm } from '@/application/alarm/alarm';
+import { PushedAlarmsContext, useOpenAlarms } from '@/application/alarm/use-open-alarms';
 import { useRefreshPresence } from '@/application/presence/use-refresh-presence';
 import { useUserQuery } from '@/application/queries/account-queries';
 import { useAirScalesQuery } from '@/application/queries/air-queries';
-import {
-  useEventQuery,
-  useOpenAlarmsQuery,
-  useTimelineQuery,
-} from '@/application/queries/event-queries';
+import { useEventQuery, useTimelineQuery } from '@/application/queries/event-queries';
 import { useHomesQuery, usePresenceQuery } from '@/application/queries/home-queries';
 import { hasErrorCode } from '@/application/services/api-transport';
 import { useNow } from '@/application/use-now';
+import { useRetainedValue } from '@/application/use-retained-value';
 import { useIsOffline } from '@/store/connectivity-store';
 import { usePreferencesStore } from '@/store/preferences-store';
 import { useIsSignedIn } from '@/store/session-store';
 
-import { getNewerAlarm } from '@/application/alarm/alarm';
 import type { AlarmContext } from './alarm-view-model';
-import { PushedAlarmsContext, useOpenAlarms } from '@/application/alarm/use-open-alarms';
-import { useRetainedValue } from '@/application/use-retained-value';
 
 const COUNTDOWN_INTERVAL_MS = 1_000;
 

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { convertEvents, getNewerAlarm, isActive, type Alarm } from '@/application/alarm/alarm';
 import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
 import { queryKeys } from '@/application/queries/query-keys';
 import { hasErrorCode } from '@/application/services/api-transport';
@@ -10,7 +11,6 @@ import type { DeviceEvent } from '@/models';
 import { isMoreUrgent } from '@/models/alarm-type';
 import { useIsSignedIn } from '@/store/session-store';
 
-import { convertEvents, getNewerAlarm, isActive, type Alarm } from '@/application/alarm/alarm';
 import { useShowAlarmScreen } from './use-show-alarm-screen';
 
 /** Opens the Alarm Screen once for each notification of an alarm, whichever way it arrives. */

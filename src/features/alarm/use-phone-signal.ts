@@ -1,11 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
+import type { Alarm } from '@/application/alarm/alarm';
 import { useServices } from '@/application/services';
 import { useIsInForeground } from '@/application/use-is-in-foreground';
 import { isHazard } from '@/models/hazard';
-
-import type { Alarm } from '@/application/alarm/alarm';
 
 /** Keeps the screen on while `alarm` is an open hazard, and sounds the phone if `shouldSound`. */
 export function usePhoneSignal(alarm: Alarm | undefined, shouldSound: boolean): void {

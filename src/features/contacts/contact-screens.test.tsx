@@ -2,8 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildContact, defaultHome } from '@dev/in-memory-api/builders';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const route = '/contacts';
 const rosa = buildContact({ hazards: ['smoke'] });

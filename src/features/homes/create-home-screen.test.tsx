@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { sampleHomeCoordinates, standInLocation } from '@dev/stand-ins/location';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 it('creates a home at the phone’s location, in its time zone', async () => {
   const { api } = renderApp({ homes: [], controls: { locationPermission: 'undetermined' } });

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { Home } from '@/models';
 import { defaultHome } from '@dev/in-memory-api/builders';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const lakeHouse: Home = { ...defaultHome, id: 'home-lake', name: 'Lake House', address: undefined };
 const route = '/home-details';

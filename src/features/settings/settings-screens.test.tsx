@@ -4,8 +4,8 @@ import { Switch } from 'react-native';
 import { buildContact, buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
 import { exampleUrls } from '@dev/stand-ins/example-urls';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 // Testing Library's role queries and `toBeChecked` recognize only the iOS switch.
 const findSwitch = (label: string) => screen.findByLabelText(label);
