@@ -23,7 +23,8 @@ const topics = [
 export function WelcomeScreen() {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - top - bottom - CONTENT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const freeHeight = height - top - bottom - CONTENT_HEIGHT * fontScale;
 
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
@@ -34,7 +35,7 @@ export function WelcomeScreen() {
           <Text role="heading" variant="display" style={styles.name}>
             {t('common.appName')}
           </Text>
-          <Text align="center" style={styles.tagline}>
+          <Text align="center" maxFontSizeMultiplier={1.5} style={styles.tagline}>
             {t('auth.welcome.tagline')}
           </Text>
           <View style={styles.topics}>
