@@ -72,8 +72,8 @@ for (const [model, hazard] of alarmsByModel) {
       expect((await device.getDetails()).state).toBe(state);
 
       await openApp({ account: home.account, route: `/devices/${device.id}` });
-      if (state === 'alarming' || state === 'silenced') {
-        await page.waitForURL(/\/alarm\//);
+      if (state === 'alarming') {
+        await expect(page).toHaveURL(/\/alarm\//);
         await page.goBack();
       }
 

@@ -12,6 +12,7 @@ import { useLatestReading } from '@/application/queries/device-queries';
 import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { Card, Icon, SegmentedControl, Skeleton, spacing, Text } from '@/design-system';
 import type { Device, Measure, Reading } from '@/models';
+import { hasCoProblem } from '@/models/device-problems';
 
 import { buildChartGeometry, CHART_HEIGHT } from './chart-geometry';
 import { ChartPlot } from './chart-plot';
@@ -19,7 +20,6 @@ import { ChartScrubber } from './chart-scrubber';
 import type { ChartInput } from './chart-view-model';
 import { useDeviceConfidence } from './use-device-confidence';
 import { useRefetchOnReading } from './use-refetch-on-reading';
-import { hasCoProblem } from '@/models/device-problems';
 import { InlineFailure } from '../inline-failure';
 
 const READOUT_HEIGHT = 40;

@@ -1,6 +1,5 @@
 import { useAirConfidence } from '@/application/use-air-confidence';
 import type { Device } from '@/models';
-
 import { isUnreliable } from '@/models/device-problems';
 
 /** As `useAirConfidence`. The air of an offline or unreliable device is not called good either. */

@@ -2,8 +2,8 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { defaultHome } from '@dev/in-memory-api/builders';
 import { scanCode, SERIAL } from '@dev/testing/add-device-steps';
-import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const route = '/add-device';
 const SERIAL_CHECK = 'POST /v1/homes/{homeId}/serial-checks';

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 import { enterWifiPassword, WIFI_PASSWORD } from '@dev/testing/add-device-steps';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const device = buildDevice('smokeCo', { lastSeenAt: '2026-01-01T12:00:00Z' });
 const checkedInDevice = { ...device, lastSeenAt: '2026-01-01T12:05:00Z' };

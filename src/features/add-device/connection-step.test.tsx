@@ -7,8 +7,8 @@ import type { ProvisionFailure } from '@/application/services/device-provisioner
 import type { InMemoryApi } from '@dev/in-memory-api';
 import { setControls } from '@dev/stand-ins/controls';
 import { SERIAL, startPairing, WIFI_PASSWORD } from '@dev/testing/add-device-steps';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 import { CHECK_IN_TIMEOUT_MS } from './use-device-connection';
 

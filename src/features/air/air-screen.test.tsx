@@ -3,8 +3,8 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildAirMonitor } from '@dev/in-memory-api/air-builders';
 import { buildDevice, buildReading, defaultHome } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
-import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const poorAir = {
   tvocPpb: 900,

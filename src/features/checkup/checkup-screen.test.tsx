@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import type { ErrorCode } from '@/models';
 import type { InMemoryApi } from '@dev/in-memory-api';
 import { buildAlarm, buildDevice } from '@dev/in-memory-api/builders';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const RECORD_CHECKUP = 'POST /v1/homes/{homeId}/checkups';
 

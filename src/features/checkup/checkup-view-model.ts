@@ -8,10 +8,10 @@ import Siren from 'lucide-react-native/icons/siren';
 
 import type { TestBlocker } from '@/application/self-test/test-blocker';
 import type { TestOutcome } from '@/application/self-test/test-outcome';
-import { hasProblem } from '@/models/device-problems';
 import { getRoomLabel } from '@/components/room-label';
 import type { IconComponent, Tone } from '@/design-system';
 import type { Device } from '@/models';
+import { hasProblem } from '@/models/device-problems';
 
 export interface CheckupState {
   /** `interrupted` is a stop because of a real alarm. */

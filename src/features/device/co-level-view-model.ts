@@ -2,12 +2,12 @@ import { isAfter } from 'date-fns/isAfter';
 import { t } from 'i18next';
 
 import { coBandTones } from '@/components/band-tones';
-import { hasProblem, isUnreliable } from '@/models/device-problems';
 import { formatMeasure } from '@/content/format-measure';
 import { joinDetails } from '@/content/format-text';
 import { formatAge, formatTime } from '@/content/format-time';
 import type { Tone } from '@/design-system';
 import type { CoPeak, Device, DeviceEvent, Reading } from '@/models';
+import { hasProblem, isUnreliable } from '@/models/device-problems';
 
 interface CoLevelInput {
   device: Device;

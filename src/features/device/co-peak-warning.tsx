@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAirSummaryQuery } from '@/application/queries/air-queries';
-import { hasCoProblem } from '@/models/device-problems';
 import { eventAppearances } from '@/components/event-appearance';
 import { formatMeasure } from '@/content/format-measure';
 import { Banner } from '@/design-system';
 import type { Device } from '@/models';
+import { hasCoProblem } from '@/models/device-problems';
 
 /** After a high or elevated level, a reading of 0 ppm does not mean that the source is gone. */
 export function CoPeakWarning({ device }: { device: Device }) {

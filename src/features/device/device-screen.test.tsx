@@ -10,8 +10,8 @@ import {
   buildReading,
   defaultHome,
 } from '@dev/in-memory-api/builders';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const smokeAlarm = buildDevice('smokeCo');
 

@@ -2,12 +2,12 @@ import { t } from 'i18next';
 
 import type { Freshness } from '@/application/use-freshness';
 import { coBandTones } from '@/components/band-tones';
-import { hasProblem, isUnreliable } from '@/models/device-problems';
 import { getDeviceStatus } from '@/components/device-status';
 import { joinDetails } from '@/content/format-text';
 import { formatAge, formatTimeOrDate } from '@/content/format-time';
 import type { Tone } from '@/design-system';
 import type { Device, Reading } from '@/models';
+import { hasProblem, isUnreliable } from '@/models/device-problems';
 
 /** The verdict for a device that is not alarming. It rules hazards out only on current data. */
 export function getHeadline(

@@ -14,11 +14,11 @@ import Unplug from 'lucide-react-native/icons/unplug';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { hasProblem } from '@/models/device-problems';
 import { joinDetails } from '@/content/format-text';
 import { formatTimeOrDate } from '@/content/format-time';
 import type { IconComponent, Tone } from '@/design-system';
 import type { Device } from '@/models';
+import { hasProblem } from '@/models/device-problems';
 
 const MAX_DAY_COUNT_SHOWN = 60;
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useEventsQuery } from '@/application/queries/event-queries';
 import { useNow } from '@/application/use-now';
-import { InlineFailure } from '@/components/inline-failure';
 import { EventRow } from '@/components/event-row';
+import { InlineFailure } from '@/components/inline-failure';
 import { IconDisc, List, ListRow, ListSkeleton, Section } from '@/design-system';
 import type { Device, DeviceEvent } from '@/models';
 import { selectHome } from '@/store/preferences-store';

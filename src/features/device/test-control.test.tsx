@@ -3,8 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import type { Acknowledgement } from '@/models';
 import { buildDevice } from '@dev/in-memory-api/builders';
 import { setControls } from '@dev/stand-ins/controls';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const device = buildDevice('smokeCo');
 const options = { route: `/devices/${device.id}`, devices: [device] };

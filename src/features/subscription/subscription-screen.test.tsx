@@ -5,8 +5,8 @@ import { activeSubscription } from '@dev/in-memory-api/air-builders';
 import { setControls } from '@dev/stand-ins/controls';
 import { exampleUrls } from '@dev/stand-ins/example-urls';
 import { sandboxBilling } from '@dev/stand-ins/sandbox-billing';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 import { RESUBMISSION_INTERVAL_MS } from './use-purchase-sync';
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildDevice, buildEvent } from '@dev/in-memory-api/builders';
-import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const camera = buildDevice('camera', { state: 'retired', level: 'inactive' });
 const motion = buildEvent(camera, { type: 'camMotion', clipDurationSeconds: 12 });
