@@ -26,7 +26,7 @@ it('leads with the peak of a gas', () => {
 it('marks no peak if carbon monoxide stayed at 0', () => {
   expect(describePeriod(buildInput('coPpm', [0, 0]), now)).toEqual({
     value: '0 ppm',
-    time: 'Last 24 hours',
+    time: 'In every reading',
   });
 });
 

@@ -66,17 +66,16 @@ export function describePoint(
 
 /** The readout while no point is selected: the peak of a gas, the range of any other measure. */
 export function describePeriod(input: ChartInput, now: Date): ChartReadout {
-  const { measure, points, period, unit } = input;
-  const time = t(`measures.chart.periods.${period}`);
+  const { measure, points, unit } = input;
 
   if (isClimateMeasure(measure)) {
     const range = formatRange(measure, getValueRange(points), unit);
-    return { value: appendUnit(range, measure, unit), time };
+    return { value: appendUnit(range, measure, unit), time: t('measures.chart.wholeRange') };
   }
 
   const peak = findPeak(points);
   const readout = describePoint(input, peak, now);
-  if (peak.value === 0) return { value: readout.value, time };
+  if (peak.value === 0) return { value: readout.value, time: t('measures.chart.everyReading') };
   return { ...readout, value: t('measures.chart.peak', { value: readout.value }) };
 }
 

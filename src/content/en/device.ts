@@ -9,7 +9,7 @@ export const device = {
     notClear: 'Not clear yet',
     unreliable: 'May not protect you',
     offline: 'Not reporting',
-    testing: 'Testing…',
+    testing: 'Listen for the siren',
     checking: 'Checking…',
     unreachable: 'Can’t check',
   },
@@ -148,12 +148,12 @@ export const device = {
       },
       notConfirmed: {
         title: 'Test not confirmed',
-        message: 'No answer came. Check your Wi-Fi and its power, then test again.',
+        message: 'No answer came. Check its power and your Wi-Fi, then test again.',
       },
       interrupted: { title: 'Test interrupted', message: 'Test again once the alarm has cleared.' },
       offline: {
         title: 'Test didn’t start',
-        message: 'It’s offline. Check your Wi-Fi and its power.',
+        message: 'It’s offline. Check its power and your Wi-Fi.',
       },
       refused: { title: 'Test didn’t start', message: '{{reason}}' },
     },

@@ -83,6 +83,8 @@ export const measures = {
     failed: 'Couldn’t load the chart',
     emptyHint: 'The chart fills in as the device reports.',
     peak: 'Peak {{value}}',
+    wholeRange: 'Lowest to highest',
+    everyReading: 'In every reading',
     time: '{{day}}, {{time}}',
     summary: '{{name}} chart. {{period}}. Lowest {{min}}. Highest {{max}}, {{time}}.',
     gaps_one: 'There is {{count}} gap without readings.',

@@ -86,7 +86,7 @@ it('gives a next step for each failure', async () => {
   await answerTest(api, 'deviceOffline');
 
   expect(screen.getByText(/If it fails twice, replace it/)).toBeVisible();
-  expect(screen.getByText(/It’s offline. Check your Wi-Fi/)).toBeVisible();
+  expect(screen.getByText(/It’s offline. Check its power/)).toBeVisible();
 });
 
 it('does not call a device past its date fine because it passed', async () => {

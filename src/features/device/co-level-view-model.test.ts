@@ -46,6 +46,18 @@ describe('getCoLevel', () => {
     },
   );
 
+  it('keeps a high level red after its alarm is marked resolved', () => {
+    const problems: Problem[] = [{ kind: 'awaitingClear', hazard: 'co' }];
+    const highReading = { ...reading, coPpm: 180, coBand: 'high' as const };
+
+    const level = getCoLevel(
+      { ...input, device: { ...device, problems }, reading: highReading },
+      now,
+    );
+
+    expect(level.tone).toBe('danger');
+  });
+
   it('greys a stale reading and gives its age', () => {
     expect(getCoLevel(input, addMinutes(now, 31))).toMatchObject({
       tone: 'neutral',

@@ -34,7 +34,8 @@ export function getCoLevel(
   }
   if (device.problems.some(({ hazard }) => hazard === 'co')) {
     const coPpm = reading?.coPpm === 0 ? undefined : reading?.coPpm;
-    return { coPpm, meaning: t('device.co.meanings.awaitingClear'), tone: 'warning' };
+    const tone = reading?.coBand === 'high' ? 'danger' : 'warning';
+    return { coPpm, meaning: t('device.co.meanings.awaitingClear'), tone };
   }
   if (!reading?.coBand) return { meaning: t('device.co.meanings.missing'), tone: 'neutral' };
 
