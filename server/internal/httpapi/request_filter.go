@@ -38,6 +38,10 @@ type requestFilter struct {
 func (f requestFilter) filterRequests(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		route := f.findRoute(r)
+		if !requiresScheme(route, deviceKeyScheme) {
+			// iOS would otherwise keep the response and the session token in its disk cache after sign-out.
+			w.Header().Set("Cache-Control", "no-store")
+		}
 		ctx, err := f.admitRequest(w, r, route)
 		if err != nil {
 			f.responder.writeError(w, r, err)

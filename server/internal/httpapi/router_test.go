@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"larum.app/server/api"
 	"larum.app/server/internal/app"
 	"larum.app/server/internal/apptest"
 	"larum.app/server/internal/config"
@@ -41,4 +42,12 @@ func TestCORSAllowsOnlyConfiguredOrigins(t *testing.T) {
 
 	assert.Equal(t, browserOrigin, getAllowedOrigin(t, server, browserOrigin))
 	assert.Empty(t, getAllowedOrigin(t, server, "https://other.larum.test"))
+}
+
+func TestResponsesToAppAreNotCacheable(t *testing.T) {
+	user := apptest.StartServer(t).SignUp(t)
+	credentials := api.SignInRequest{Email: user.Email, Password: apptest.Password}
+
+	assert.Equal(t, "no-store", user.Post(t, "/v1/auth/sign-in", credentials).Header.Get("Cache-Control"))
+	assert.Equal(t, "no-store", user.Get(t, "/v1/homes").Header.Get("Cache-Control"))
 }
