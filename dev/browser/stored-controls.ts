@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 
-import { setControls, useControls, type StandInControls } from '../stand-ins/controls';
 import { storageKeys } from './storage-keys';
 import { hideSystemBanner } from './system-banner';
+import { setControls, useControls, type StandInControls } from '../stand-ins/controls';
 
 declare global {
   interface Window {

@@ -147,7 +147,8 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // With `flexShrink`, Yoga would ignore the basis of this sole flexible child and never wrap.
+  text: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   value: { maxWidth: '50%' },
   mark: {
     width: spacing.xl,

@@ -1,4 +1,4 @@
-export interface Plan {
+interface Plan {
   /** Formatted by the store, in its currency. */
   price: string;
   period: 'month' | 'year';
