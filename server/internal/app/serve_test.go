@@ -35,11 +35,9 @@ func TestShutdownAnswersRequestInProgress(t *testing.T) {
 	verifier := blockingVerifier{started: make(chan struct{}), released: make(chan struct{})}
 	server := apptest.StartServer(t, func(_ *config.Config, dependencies *app.Dependencies) { dependencies.Receipts = verifier })
 	user := server.SignUp(t)
-	responses := make(chan apptest.Response, 1)
-	go func() {
-		defer close(responses)
-		responses <- user.Put(t, "/v1/me/subscription", api.ReceiptRequest{Receipt: "receipt"})
-	}()
+	responses := apptest.StartRequest(func() apptest.Response {
+		return user.Put(t, "/v1/me/subscription", api.ReceiptRequest{Receipt: "receipt"})
+	})
 	<-verifier.started
 
 	go server.Stop()

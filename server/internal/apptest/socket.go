@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"larum.app/server/api"
+	"larum.app/server/internal/change"
 )
 
 // Socket is a minimal Socket.IO client.
@@ -47,12 +48,18 @@ func (s *Server) ConnectSocket(tb testing.TB, user *User) *Socket {
 	return socket
 }
 
-// JoinHome returns a socket of user that has joined a home on this instance.
+// JoinHome returns a socket of user that has joined a home on this instance, and gets only later changes.
 func (s *Server) JoinHome(tb testing.TB, user *User, homeID uuid.UUID) *Socket {
 	tb.Helper()
 	socket := s.ConnectSocket(tb, user)
 	socket.EmitRequest(tb, "home:join", "homeId", homeID)
 	require.True(tb, socket.ReadAcknowledgement(tb).Ok)
+
+	// Changes from before the join can still be in transit. They arrive in commit order, so before this one.
+	barrier := change.Change{Kind: "barrier", Key: homeID.String(), Data: json.RawMessage("{}")}
+	require.NoError(tb, change.Publish(tb.Context(), s.Pool, barrier))
+	ReadEvent[struct{}](tb, socket, string(barrier.Kind))
+	socket.skippedFrames = nil
 	return socket
 }
 
