@@ -12,6 +12,8 @@ import { Text } from './text';
 import { colors, durations, radii, sizes, spacing, tones, type Tone } from './tokens';
 
 const TOAST_DURATION_MS = 4_000;
+// A one-line bar above the header, as when the phone is offline, moves the header down.
+const NOTICE_BAR_HEIGHT = 40;
 
 function createToastRenderer(icon: IconComponent, tone: Tone) {
   return function renderToast({ message }: { message: ReactNode }) {
@@ -42,7 +44,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
     <ToastProvider
       placement="top"
       // A toast sits under the header, so that it does not cover the back button.
-      offsetTop={top + sizes.button}
+      offsetTop={top + NOTICE_BAR_HEIGHT + sizes.button}
       duration={TOAST_DURATION_MS}
       animationDuration={isMotionReduced ? 0 : durations.standard}
       renderType={toastRenderers}
