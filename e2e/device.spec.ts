@@ -70,6 +70,16 @@ test('a reading reaches Device Detail without a refresh', async ({ page, home, o
   await expect(page.getByText(/A low level of carbon monoxide/)).toBeVisible();
 });
 
+test('removing a device returns to the Dashboard', async ({ page, home, openApp }) => {
+  const device = await home.pairDevice('smokeCo');
+  await openApp({ account: home.account, route: `/devices/${device.id}` });
+
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Remove device').click();
+
+  await expect(page.getByText('No devices yet')).toBeVisible();
+});
+
 test('a clip of the retired camera plays', async ({ page, home, openApp }) => {
   const camera = await home.addRetiredCamera();
   await openApp({ account: home.account, route: `/devices/${camera.id}` });

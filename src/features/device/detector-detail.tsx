@@ -4,7 +4,6 @@ import { useNow } from '@/application/use-now';
 import { useRefreshServerData } from '@/application/use-refresh-server-data';
 import { MeasureChart } from '@/components/air/measure-chart';
 import { MeasureTiles } from '@/components/air/measure-tiles';
-import type { RoutedDevice } from '@/components/device-route';
 import { SilenceControl } from '@/components/silence-control';
 import { Card, Section } from '@/design-system';
 
@@ -13,7 +12,7 @@ import { listAlarmViews } from './alarm-view-model';
 import { CoLevel } from './co-level';
 import { CoPeakWarning } from './co-peak-warning';
 import { DeviceFacts } from './device-facts';
-import { DeviceFrame } from './device-frame';
+import { DeviceFrame, type DeviceDetailProps } from './device-frame';
 import { DeviceHealth } from './device-health';
 import { CoHero, VerdictHero } from './device-hero';
 import { OtherDeviceHazard } from './other-device-hazard';
@@ -25,9 +24,9 @@ import { useDeviceAlarms } from './use-device-alarms';
 import { useOwnerMenu } from './use-owner-menu';
 
 /** The detail of every paired device that detects hazards. Its capabilities select the parts. */
-export function DetectorDetail({ device, isOwner, freshness }: RoutedDevice) {
+export function DetectorDetail({ device, isOwner, freshness, removal }: DeviceDetailProps) {
   const { t } = useTranslation();
-  const menu = useOwnerMenu();
+  const menu = useOwnerMenu(removal);
   const refreshServerData = useRefreshServerData();
   const alarms = useDeviceAlarms(device.id);
   const alarmViews = listAlarmViews(device, alarms, useNow());

@@ -2,16 +2,22 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { RoutedDevice } from '@/components/device-route';
 import { Screen } from '@/components/screen';
 import { IconButton, spacing, Text, type ScreenBodyProps } from '@/design-system';
 import type { Device } from '@/models';
 
 import { OwnerSheet } from './owner-sheet';
+import type { DeviceRemoval } from './use-device-removal';
 import type { OwnerMenu } from './use-owner-menu';
 
 const MAX_HEADING_LENGTH = 20;
 // The header does not scroll, so larger text would leave little room for the content.
 const MAX_TITLE_FONT_SCALE = 1.3;
+
+export interface DeviceDetailProps extends RoutedDevice {
+  removal: DeviceRemoval;
+}
 
 interface DeviceFrameProps extends ScreenBodyProps {
   device: Device;

@@ -1,10 +1,12 @@
-import { DeviceRoute, type RoutedDevice } from '@/components/device-route';
+import { DeviceRoute } from '@/components/device-route';
 
 import { CameraDetail } from './camera/camera-detail';
 import { DetectorDetail } from './detector-detail';
+import type { DeviceDetailProps } from './device-frame';
 import { PairingDetail } from './pairing-detail';
+import { useDeviceRemoval } from './use-device-removal';
 
-function renderDetail(props: RoutedDevice) {
+function DeviceDetail(props: DeviceDetailProps) {
   switch (props.device.state) {
     case 'pairing':
       return <PairingDetail {...props} />;
@@ -16,5 +18,8 @@ function renderDetail(props: RoutedDevice) {
 }
 
 export function DeviceScreen() {
-  return <DeviceRoute>{renderDetail}</DeviceRoute>;
+  // Held above `DeviceRoute`, which unmounts the detail as soon as the server answers 404.
+  const removal = useDeviceRemoval();
+
+  return <DeviceRoute>{(props) => <DeviceDetail {...props} removal={removal} />}</DeviceRoute>;
 }

@@ -6,13 +6,12 @@ import { Banner, Button, FieldError, Sheet, Text } from '@/design-system';
 import type { Device } from '@/models';
 
 import { OwnerActions } from './owner-actions';
-import { useDeviceRemoval } from './use-device-removal';
 import type { OwnerMenu } from './use-owner-menu';
 
 /** The removal is confirmed in the same sheet, because iOS presents one modal at a time. */
 export function OwnerSheet({ device, menu }: { device: Device; menu: OwnerMenu }) {
   const { t } = useTranslation();
-  const { removeDevice, isRemoving, isRemoved, error, clearError } = useDeviceRemoval(device);
+  const { removeDevice, isRemoving, isRemoved, error, clearError } = menu.removal;
   const subject = device.state === 'retired' ? 'camera' : 'alarm';
 
   function closeSheet() {
@@ -44,7 +43,7 @@ export function OwnerSheet({ device, menu }: { device: Device; menu: OwnerMenu }
             variant="danger"
             label={t('device.removal.confirm')}
             isBusy={isRemoving}
-            onPress={removeDevice}
+            onPress={() => removeDevice(device)}
           />
           <Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />
         </>

@@ -3,18 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
-import type { RoutedDevice } from '@/components/device-route';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { Button, EmptyState } from '@/design-system';
 import type { Device } from '@/models';
 
-import { DeviceFrame } from './device-frame';
-import { useDeviceRemoval } from './use-device-removal';
+import { DeviceFrame, type DeviceDetailProps } from './device-frame';
+import type { DeviceRemoval } from './use-device-removal';
 
-function PairingActions({ device }: { device: Device }) {
+function PairingActions({ device, removal }: { device: Device; removal: DeviceRemoval }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { removeDevice, isRemoving, isRemoved, error, clearError } = useDeviceRemoval(device);
+  const { removeDevice, isRemoving, isRemoved, error, clearError } = removal;
 
   return (
     <>
@@ -33,7 +32,7 @@ function PairingActions({ device }: { device: Device }) {
         isOpen={isConfirming && !isRemoved}
         isBusy={isRemoving}
         error={error}
-        onConfirm={removeDevice}
+        onConfirm={() => removeDevice(device)}
         onCancel={() => {
           clearError();
           setIsConfirming(false);
@@ -43,11 +42,14 @@ function PairingActions({ device }: { device: Device }) {
   );
 }
 
-export function PairingDetail({ device, isOwner }: RoutedDevice) {
+export function PairingDetail({ device, isOwner, removal }: DeviceDetailProps) {
   const { t } = useTranslation();
 
   return (
-    <DeviceFrame device={device} footer={isOwner && <PairingActions device={device} />}>
+    <DeviceFrame
+      device={device}
+      footer={isOwner && <PairingActions device={device} removal={removal} />}
+    >
       <EmptyState
         picture={<DeviceIllustration model={device.model} size={128} tone="info" />}
         title={t('device.pairing.title')}

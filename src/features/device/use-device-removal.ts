@@ -5,23 +5,29 @@ import { closeScreen } from '@/application/navigation';
 import { useFeedback } from '@/application/use-feedback';
 import { useRemoveDevice } from '@/application/use-remove-device';
 import { useScreenExit } from '@/application/use-screen-exit';
-import type { Device } from '@/models';
 
-/** Removes `device` and then closes its screen. */
-export function useDeviceRemoval(device: Device) {
+/** Removes a device and then closes its screen. */
+export function useDeviceRemoval() {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
-  const { mutate, isPending, isSuccess, error, reset } = useMutation({
+  const {
+    mutate,
+    variables: device,
+    isPending,
+    isSuccess,
+    error,
+    reset,
+  } = useMutation({
     mutationFn: useRemoveDevice(),
   });
 
   useScreenExit(isSuccess, () => {
     closeScreen();
-    showToast('success', t('device.removal.done', { name: device.name }));
+    if (device) showToast('success', t('device.removal.done', { name: device.name }));
   });
 
   return {
-    removeDevice: () => mutate(device),
+    removeDevice: mutate,
     isRemoving: isPending,
     isRemoved: isSuccess,
     error,
@@ -30,3 +36,5 @@ export function useDeviceRemoval(device: Device) {
     },
   };
 }
+
+export type DeviceRemoval = ReturnType<typeof useDeviceRemoval>;

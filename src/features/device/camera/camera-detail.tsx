@@ -2,14 +2,13 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useTranslation } from 'react-i18next';
 
 import { useEventsQuery } from '@/application/queries/event-queries';
-import type { RoutedDevice } from '@/components/device-route';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { PagedList } from '@/components/paged-list';
 import { Divider, EmptyState, IconHalo, Section, StatusPanel } from '@/design-system';
 
 import { ClipRow } from './clip-row';
 import { DeviceFacts } from '../device-facts';
-import { DeviceFrame } from '../device-frame';
+import { DeviceFrame, type DeviceDetailProps } from '../device-frame';
 import { useOwnerMenu } from '../use-owner-menu';
 
 function CameraHeader() {
@@ -28,9 +27,9 @@ function CameraHeader() {
   );
 }
 
-export function CameraDetail({ device, isOwner }: RoutedDevice) {
+export function CameraDetail({ device, isOwner, removal }: DeviceDetailProps) {
   const { t } = useTranslation();
-  const menu = useOwnerMenu();
+  const menu = useOwnerMenu(removal);
   const query = useEventsQuery(device.homeId, { deviceId: device.id, type: 'camMotion' });
 
   return (
