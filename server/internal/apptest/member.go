@@ -39,7 +39,8 @@ func (s *Server) WaitForCodes(tb testing.TB, address string, codeCount int) []st
 				codes = append(codes, match[1])
 			}
 		}
-		return len(codes) >= codeCount
+		// If the test advanced the clock before the outcome is stored, the e-mail would be sent twice.
+		return len(codes) >= codeCount && s.CountRows(tb, "deliveries WHERE status = 'pending' AND email = $1", address) == 0
 	})
 	return codes
 }
