@@ -15,7 +15,7 @@ export const errors = {
   tooLong: 'That’s too long. Try something shorter.',
   invalidCharacters: 'That has a character we can’t use. Try typing it again.',
   invalidEmail: 'Enter an e-mail address like name@example.com.',
-  invalidPhone: 'Enter a full number with its country code, like +1 202 555 0142.',
+  invalidPhone: 'Enter a full number with its country code, like +1\u00a0202\u00a0555\u00a00142.',
   invalidSerial: 'A serial has 12 letters and numbers.',
   invalidTimezone: 'We don’t know your phone’s time zone. Check its date and time settings.',
   invalidCode: 'That code is wrong, already used or too old.',

@@ -66,6 +66,7 @@ export const settings = {
   about: {
     title: 'About',
     version: 'Version {{version}}',
+    legal: 'Legal',
     privacy: 'Privacy policy',
     terms: 'Terms of use',
     emergency: {

@@ -69,19 +69,21 @@ export function AboutScreen() {
           ))}
         </List>
       </Section>
-      <List>
-        {privacyUrl ? (
-          <WebLinkRow icon={Lock} title={t('settings.about.privacy')} url={privacyUrl} />
-        ) : null}
-        {termsUrl ? (
-          <WebLinkRow icon={FileText} title={t('settings.about.terms')} url={termsUrl} />
-        ) : null}
-        <ListRow
-          icon={ScrollText}
-          title={t('settings.licenses.title')}
-          onPress={() => router.push('/licenses')}
-        />
-      </List>
+      <Section level="group" title={t('settings.about.legal')}>
+        <List>
+          {privacyUrl ? (
+            <WebLinkRow icon={Lock} title={t('settings.about.privacy')} url={privacyUrl} />
+          ) : null}
+          {termsUrl ? (
+            <WebLinkRow icon={FileText} title={t('settings.about.terms')} url={termsUrl} />
+          ) : null}
+          <ListRow
+            icon={ScrollText}
+            title={t('settings.licenses.title')}
+            onPress={() => router.push('/licenses')}
+          />
+        </List>
+      </Section>
     </Screen>
   );
 }
