@@ -47,6 +47,7 @@ export function useAlarmData(eventId: string) {
   useRefreshPresence(alarm?.homeId);
 
   const home = homes.find(({ id }) => id === alarm?.homeId);
+  const homeName = useRetainedValue(home?.name) ?? pushedAlarm?.homeName;
   const selectedHome = homes.find(({ id }) => id === selectedHomeId) ?? homes[0];
 
   const context: AlarmContext = {
@@ -67,7 +68,7 @@ export function useAlarmData(eventId: string) {
     event,
     context,
     homes,
-    homeName: home?.name ?? pushedAlarm?.homeName,
+    homeName,
     otherAlarms: openAlarms.filter(({ id }) => id !== eventId),
   };
 }
