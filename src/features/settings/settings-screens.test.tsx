@@ -83,7 +83,7 @@ describe('Notifications', () => {
 
     await screen.findByText('Something went wrong. Please try again.');
     expect(listSwitchProps()).toContainEqual(
-      expect.objectContaining({ 'aria-label': 'Device health', value: true }),
+      expect.objectContaining({ accessibilityLabel: 'Device health', value: true }),
     );
   });
 
