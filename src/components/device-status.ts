@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { Tone } from '@/design-system';
 import type { Device, StatusLevel } from '@/models';
 
-export const levelTones: Record<StatusLevel, Tone> = {
+const levelTones: Record<StatusLevel, Tone> = {
   good: 'good',
   warning: 'warning',
   alarm: 'danger',

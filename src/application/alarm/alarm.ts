@@ -25,7 +25,7 @@ export function convertPush(data: PushData): Alarm | undefined {
   };
 }
 
-export function convertEvent(event: DeviceEvent | undefined): Alarm | undefined {
+function convertEvent(event: DeviceEvent | undefined): Alarm | undefined {
   if (!event || !isAlarmType(event.type)) return undefined;
   return { ...event, type: event.type, notificationSequence: event.notificationSequence ?? 0 };
 }
