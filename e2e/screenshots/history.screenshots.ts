@@ -27,7 +27,10 @@ test('empty', async ({ page, home, openApp, captureScreen }) => {
 
 test('ended alert', async ({ page, openApp, captureScreen }) => {
   await openApp({ account: await signInSample('owner'), route: `${route}?type=smoke` });
-  await page.getByText(/silenced by/).first().click();
+  await page
+    .getByText(/silenced by/)
+    .first()
+    .click();
   await expect(page.getByText('Smoke cleared')).toBeVisible();
   await captureScreen('alert-ended');
 });

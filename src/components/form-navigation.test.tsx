@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 
 import { defaultUser } from '@dev/in-memory-api/builders';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 async function openEditedForm() {
   const app = renderApp({ route: '/account' });

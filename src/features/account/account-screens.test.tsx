@@ -4,8 +4,8 @@ import { defaultHome, defaultUser } from '@dev/in-memory-api/builders';
 import { SESSION_TOKEN } from '@dev/in-memory-api/records';
 import { setControls } from '@dev/stand-ins/controls';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const findWelcomeScreen = () => screen.findByRole('heading', { name: 'Larum' });
 

@@ -4,8 +4,8 @@ import { router } from 'expo-router';
 import { defaultUser } from '@dev/in-memory-api/builders';
 import { SESSION_TOKEN } from '@dev/in-memory-api/records';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/user-actions';
 import { advanceTime, renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const login = { 'E-mail': defaultUser.email, Password: 'a long password' };
 

@@ -3,8 +3,8 @@ import { screen } from '@testing-library/react-native';
 import type { Home, Membership } from '@/models';
 import { buildMembership, defaultHome, defaultUser } from '@dev/in-memory-api/builders';
 import { fillForm } from '@dev/testing/fill-form';
-import { pressButton } from '@dev/testing/user-actions';
 import { renderApp } from '@dev/testing/render-app';
+import { pressButton } from '@dev/testing/user-actions';
 
 const memberHome: Home = { ...defaultHome, role: 'member' };
 const expiredInvitation: Membership = {
