@@ -78,6 +78,15 @@ func TestCoFollowUpIsOrdinaryAndSaysToStayOut(t *testing.T) {
 	assert.Contains(t, pushes[0].Body, "Stay out until")
 }
 
+func TestCoWarningSaysToGetOutFromSeventyPPM(t *testing.T) {
+	for peakPpm, expected := range map[int]string{69: "Open the windows", 70: "Get everyone into fresh air"} {
+		notice := newFixture(t).newNotice(api.EventTypeCoElevated, detected)
+		notice.Event.PeakValue = &peakPpm
+
+		assert.Contains(t, listMessages(newHousehold(), api.DeliveryChannelPush, notice)[0].Body, expected)
+	}
+}
+
 func TestWhenContactIsMessaged(t *testing.T) {
 	for name, testCase := range map[string]struct {
 		eventType      api.EventType

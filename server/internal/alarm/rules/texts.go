@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"larum.app/server/api"
+	"larum.app/server/internal/airquality"
 )
 
 type pushContent struct {
@@ -65,8 +66,7 @@ func (h *Household) composePush(notice *Notice, now time.Time) pushContent {
 	case event.IsHazard():
 		return h.composeAlarm(notice)
 	case event.Type == api.EventTypeCoElevated:
-		return h.formatPush(api.PushKindAlarm, notice, "Carbon monoxide warning", fmt.Sprintf(
-			"It reached %d ppm. Open the windows and turn off fuel-burning appliances. Leave if anyone feels unwell.", *event.PeakValue))
+		return h.composeCoWarning(notice)
 	case event.Type == api.EventTypeIaqPoor:
 		return h.formatPush(api.PushKindAlarm, notice, "Poor air quality", "Open a window to let in fresh air.")
 	case event.Type == api.EventTypeLowBattery:
@@ -90,6 +90,15 @@ func (h *Household) composeAlarm(notice *Notice) pushContent {
 		api.NotificationReasonRealarm:    " sounding again",
 	}
 	return h.formatPush(api.PushKindAlarm, notice, text.name+suffixes[notice.Reason], text.memberAdvice)
+}
+
+func (h *Household) composeCoWarning(notice *Notice) pushContent {
+	peakPpm := *notice.Event.PeakValue
+	advice := "Open the windows and turn off fuel-burning appliances. Leave if anyone feels unwell."
+	if airquality.GetCOBand(peakPpm) == api.CoBandHigh {
+		advice = hazardTexts[api.HazardCo].memberAdvice
+	}
+	return h.formatPush(api.PushKindAlarm, notice, "Carbon monoxide warning", fmt.Sprintf("It reached %d ppm. %s", peakPpm, advice))
 }
 
 func (h *Household) composeFollowUp(notice *Notice) pushContent {
