@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/application/error-message';
+import { getErrorMessage } from '@/application/api/error-message';
 import { Button, Dialog, FieldError } from '@/design-system';
 
 interface ConfirmDialogProps {

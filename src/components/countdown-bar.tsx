@@ -1,4 +1,4 @@
-import { useCountdown } from '@/application/use-countdown';
+import { useCountdown } from '@/application/lifecycle/use-countdown';
 import { ProgressBar, Text } from '@/design-system';
 
 interface CountdownBarProps {

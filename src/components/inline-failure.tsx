@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/application/error-message';
+import { getErrorMessage } from '@/application/api/error-message';
 import { Banner } from '@/design-system';
 
 interface InlineFailureProps {

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getErrorMessage } from '@/application/error-message';
+import { getErrorMessage } from '@/application/api/error-message';
 import { hasErrorCode } from '@/application/services/api-transport';
 import { Button, EmptyState, IconHalo, spacing } from '@/design-system';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { closeScreen } from '@/application/navigation';
+import { closeScreen } from '@/application/interaction/navigation';
 import {
   colors,
   IconButton,

@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 
-import { useOpenAlarmsQuery } from '../queries/event-queries';
-import { useRetainedValue } from '../use-retained-value';
 import { convertEvents, type Alarm } from './alarm';
+import { useRetainedValue } from '../lifecycle/use-retained-value';
+import { useOpenAlarmsQuery } from '../queries/event-queries';
 
 export type PushedAlarm = Alarm & { receivedAt: number };
 export type PushedAlarms = Record<string, PushedAlarm>;

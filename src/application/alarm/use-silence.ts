@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 
 import type { DeviceEvent } from '@/models';
 
+import { useDeviceCommands } from '../device/use-device-commands';
 import { queryKeys } from '../queries/query-keys';
 import { useServices } from '../services';
-import { useDeviceCommands } from '../use-device-commands';
 
 /** Sends the silence command for `event`. The Event itself says when the alarm is silenced. */
 export function useSilence(event: DeviceEvent) {

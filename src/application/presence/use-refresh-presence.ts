@@ -2,12 +2,12 @@ import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { classifyFix } from './classify-fix';
+import { useApi } from '../api/use-api';
 import { useHomesQuery } from '../queries/home-queries';
 import { useLocationPermissionQuery } from '../queries/permission-queries';
 import { queryKeys } from '../queries/query-keys';
 import { useServices } from '../services';
 import type { Geofence, LocationPermission } from '../services/location';
-import { useApi } from '../use-api';
 
 const REPORT_INTERVAL_MS = 120_000;
 

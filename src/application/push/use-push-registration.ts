@@ -4,10 +4,10 @@ import { useEffect, useState } from 'react';
 import type { PushTokenRequest } from '@/models';
 import { useSessionStore } from '@/store/session-store';
 
+import { useApi } from '../api/use-api';
 import { deliveryChannelsKey } from '../queries/delivery-queries';
 import { usePushPermissionQuery } from '../queries/permission-queries';
 import { useServices } from '../services';
-import { useApi } from '../use-api';
 
 export const pushRegistrationKey = ['pushRegistration'];
 

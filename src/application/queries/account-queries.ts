@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useIsSignedIn } from '@/store/session-store';
 
-import { useApi } from '../use-api';
 import { persistedQueryOptions } from './query-cache';
 import { queryKeys } from './query-keys';
+import { useApi } from '../api/use-api';
 
 export function useUserQuery() {
   const api = useApi();

@@ -4,9 +4,9 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { WeeklyReportList } from '@/models';
 import { useIsSignedIn } from '@/store/session-store';
 
-import { useApi } from '../use-api';
-import { usePremiumApi } from '../use-premium-api';
 import { persistedQueryOptions } from './query-cache';
+import { useApi } from '../api/use-api';
+import { usePremiumApi } from '../api/use-premium-api';
 
 /** The prefix of every query in this file. */
 export const airQueryKey = ['air'];

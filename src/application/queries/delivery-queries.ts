@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useApi } from '../use-api';
+import { useApi } from '../api/use-api';
 
 export const deliveryChannelsKey = ['deliveryChannels'];
 

@@ -3,9 +3,9 @@ import { isAfter } from 'date-fns/isAfter';
 
 import type { Device, Home, Reading } from '@/models';
 
-import { useApi } from '../use-api';
 import { persistedQueryOptions, useLiveQueryOptions } from './query-cache';
 import { queryKeys } from './query-keys';
+import { useApi } from '../api/use-api';
 
 export function useDevicesQuery(homeId: string) {
   const api = useApi();

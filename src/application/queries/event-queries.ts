@@ -9,9 +9,9 @@ import {
 import type { DeviceEvent, EventList, EventType, Home } from '@/models';
 import { useIsSignedIn } from '@/store/session-store';
 
-import { useApi } from '../use-api';
 import { persistedQueryOptions, useLiveQueryOptions } from './query-cache';
 import { queryKeys } from './query-keys';
+import { useApi } from '../api/use-api';
 
 // Deliveries finish without a socket message, so a displayed timeline is polled.
 const TIMELINE_POLL_INTERVAL_MS = 3_000;

@@ -2,9 +2,9 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useIsSignedIn } from '@/store/session-store';
 
-import { useApi } from '../use-api';
 import { persistedQueryOptions, useLiveQueryOptions } from './query-cache';
 import { queryKeys } from './query-keys';
+import { useApi } from '../api/use-api';
 
 export function useHomesQuery() {
   const api = useApi();

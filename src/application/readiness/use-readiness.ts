@@ -1,9 +1,9 @@
 import { isIssue, listReadinessChecks } from './readiness-checks';
+import { useFreshness } from '../connectivity/use-freshness';
 import { useDeliveryChannelsQuery } from '../queries/delivery-queries';
 import { useDevicesQuery } from '../queries/device-queries';
 import { useContactsQuery } from '../queries/home-queries';
 import { useLocationPermissionQuery, usePushPermissionQuery } from '../queries/permission-queries';
-import { useFreshness } from '../use-freshness';
 
 /** What could stop an alarm of `homeId` from reaching this phone or the home's contacts. */
 export function useReadiness(homeId: string) {

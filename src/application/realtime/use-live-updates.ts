@@ -4,11 +4,6 @@ import { useEffect, useState } from 'react';
 import { useConnectivityStore } from '@/store/connectivity-store';
 import { useSessionStore } from '@/store/session-store';
 
-import { useHomesQuery } from '../queries/home-queries';
-import { queryKeys } from '../queries/query-keys';
-import { useServices } from '../services';
-import type { Realtime } from '../services/realtime';
-import { useIsInForeground } from '../use-is-in-foreground';
 import {
   applyDevice,
   applyEvent,
@@ -16,6 +11,11 @@ import {
   applyReading,
   refetchServerData,
 } from './cache-updates';
+import { useIsInForeground } from '../lifecycle/use-is-in-foreground';
+import { useHomesQuery } from '../queries/home-queries';
+import { queryKeys } from '../queries/query-keys';
+import { useServices } from '../services';
+import type { Realtime } from '../services/realtime';
 
 const JOIN_TIMEOUT_MS = 10_000;
 

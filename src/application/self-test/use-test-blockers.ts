@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsOffline } from '@/store/connectivity-store';
 
 import { getTestBlocker, type TestBlocker } from './test-blocker';
+import { useApi } from '../api/use-api';
 import { useRefreshPresence } from '../presence/use-refresh-presence';
 import { useLocationPermissionQuery } from '../queries/permission-queries';
 import { useLiveQueryOptions } from '../queries/query-cache';
 import { queryKeys } from '../queries/query-keys';
-import { useApi } from '../use-api';
 
 /** Refreshes the user's presence, and returns a lookup of each device's blocker. */
 export function useTestBlockers(homeId: string): (deviceId: string) => TestBlocker | undefined {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useNow } from '@/application/use-now';
+import { useNow } from '@/application/lifecycle/use-now';
 import { joinDetails } from '@/content/format-text';
 import { colors, radii, spacing, Text, tones } from '@/design-system';
 

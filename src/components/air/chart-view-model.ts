@@ -7,7 +7,7 @@ import { formatDay, formatTime } from '@/content/format-time';
 import type { AirScales, Chart, ChartPoint, ChartSeries, Range } from '@/models';
 import type { TemperatureUnit } from '@/store/preferences-store';
 
-import { bandTones, coBandTones, getConfirmedTone } from '../band-tones';
+import { bandTones, coBandTones, getConfirmedTone } from './band-tones';
 import { isClimateMeasure, type Rating } from './measure-view-model';
 
 /** One series with at least one point, and what is needed to draw and describe it. */

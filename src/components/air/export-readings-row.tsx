@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useReadingExport } from '@/application/use-csv-export';
+import { useReadingExport } from '@/application/api/use-csv-export';
 import { colors, ListRow } from '@/design-system';
 import { useIsOffline } from '@/store/connectivity-store';
 

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
 import {
   useAirScalesQuery,
   useChartQuery,
   type ChartPeriod,
 } from '@/application/queries/air-queries';
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { Card, Icon, SegmentedControl, Skeleton, spacing, Text } from '@/design-system';
 import type { Device, Measure, Reading } from '@/models';
 import { hasCoProblem } from '@/models/device-problems';

@@ -3,8 +3,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
 import { useAirScalesQuery } from '@/application/queries/air-queries';
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { formatMeasure } from '@/content/format-measure';
 import {
   colors,
@@ -19,7 +19,7 @@ import {
 } from '@/design-system';
 import { airBandValues, type AirBand } from '@/models';
 
-import { bandTones } from '../band-tones';
+import { bandTones } from './band-tones';
 import { MeasureReadout } from './measure-readout';
 import {
   isClimateMeasure,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useAirSummaryQuery } from '@/application/queries/air-queries';
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useNow } from '@/application/use-now';
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { Card, Grid } from '@/design-system';
 import type { Device } from '@/models';
 

@@ -12,7 +12,7 @@ import type { Tone } from '@/design-system';
 import type { AirBand, AirSummary, Measure, Reading } from '@/models';
 import type { TemperatureUnit } from '@/store/preferences-store';
 
-import { bandTones, getConfirmedTone } from '../band-tones';
+import { bandTones, getConfirmedTone } from './band-tones';
 
 export type ClimateMeasure = 'tempC' | 'humidityPct';
 export type BandedMeasure = 'tvocPpb' | 'co2eqPpm';

@@ -1,4 +1,4 @@
-import { useAirConfidence } from '@/application/use-air-confidence';
+import { useAirConfidence } from '@/application/air/use-air-confidence';
 import type { Device } from '@/models';
 import { isUnreliable } from '@/models/device-problems';
 

@@ -4,9 +4,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { ProfileCard } from '@/components/profile-card';
+import { ProfileCard } from '@/components/account/profile-card';
+import { SignOutRow } from '@/components/account/sign-out-row';
 import { Screen } from '@/components/screen';
-import { SignOutRow } from '@/components/sign-out-row';
 import { List, ListRow } from '@/design-system';
 
 export function AccountScreen() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormSubmit, FormTextField } from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
+import { FormSubmit, FormTextField } from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 
 import { useChangeNameController } from './use-change-name-controller';

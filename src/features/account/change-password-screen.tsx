@@ -6,8 +6,8 @@ import {
   FormPasswordField,
   FormSubmit,
   getNextKeyProps,
-} from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
+} from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 import { Note } from '@/design-system';
 

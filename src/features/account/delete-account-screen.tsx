@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import { FormPasswordField, FormSubmit } from '@/components/form-fields';
+import { FormPasswordField, FormSubmit } from '@/components/forms/form-fields';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';

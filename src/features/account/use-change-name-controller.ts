@@ -4,11 +4,11 @@ import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { nameSchema, useFormSubmit } from '@/application/forms';
+import { useApi } from '@/application/api/use-api';
+import { nameSchema, useFormSubmit } from '@/application/interaction/forms';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useUserQuery } from '@/application/queries/account-queries';
 import { queryKeys } from '@/application/queries/query-keys';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
 
 const userSchema = z.object({ displayName: nameSchema });
 

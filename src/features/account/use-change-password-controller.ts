@@ -3,9 +3,13 @@ import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { currentPasswordSchema, newPasswordSchema, useFormSubmit } from '@/application/forms';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
+import { useApi } from '@/application/api/use-api';
+import {
+  currentPasswordSchema,
+  newPasswordSchema,
+  useFormSubmit,
+} from '@/application/interaction/forms';
+import { useFeedback } from '@/application/interaction/use-feedback';
 
 const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,

@@ -4,13 +4,13 @@ import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { currentPasswordSchema, useFormSubmit } from '@/application/forms';
+import { useApi } from '@/application/api/use-api';
+import { currentPasswordSchema, useFormSubmit } from '@/application/interaction/forms';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useSubscriptionQuery } from '@/application/queries/account-queries';
 import { useHomesQuery } from '@/application/queries/home-queries';
 import { useServices } from '@/application/services';
-import { endSession } from '@/application/session';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
+import { endSession } from '@/application/session/session';
 
 const deletionSchema = z.object({ password: currentPasswordSchema });
 

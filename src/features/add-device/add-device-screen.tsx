@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
-import { closeScreen } from '@/application/navigation';
+import { useCurrentHome } from '@/application/home/current-home';
+import { closeScreen } from '@/application/interaction/navigation';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { Screen } from '@/components/screen';
 import { Button, EmptyState, IconHalo } from '@/design-system';

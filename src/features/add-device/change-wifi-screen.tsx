@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DeviceRoute } from '@/components/device-route';
-import { DiscardGuard } from '@/components/discard-guard';
+import { DeviceRoute } from '@/components/device/device-route';
+import { DiscardGuard } from '@/components/forms/discard-guard';
 import type { Device } from '@/models';
 
 import { ConnectionStep } from './connection-step';

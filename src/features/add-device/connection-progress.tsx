@@ -3,8 +3,8 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useAnnouncement } from '@/application/use-announcement';
-import { useKeepAwake } from '@/application/use-keep-awake';
+import { useAnnouncement } from '@/application/interaction/use-announcement';
+import { useKeepAwake } from '@/application/interaction/use-keep-awake';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { RingHeader } from '@/components/ring-header';
 import { colors, List, ListRow, tones, useStackedLayout } from '@/design-system';

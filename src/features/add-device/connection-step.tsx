@@ -9,9 +9,9 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/application/error-message';
+import { getErrorMessage } from '@/application/api/error-message';
+import { useAnnouncement } from '@/application/interaction/use-announcement';
 import { useServices } from '@/application/services';
-import { useAnnouncement } from '@/application/use-announcement';
 import { CountdownBar } from '@/components/countdown-bar';
 import { NumberedSteps } from '@/components/numbered-steps';
 import {

@@ -2,8 +2,8 @@ import House from 'lucide-react-native/icons/house';
 import Power from 'lucide-react-native/icons/power';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
-import { DeviceNameFields, type DeviceNameForm } from '@/components/device-name-fields';
+import { useCurrentHome } from '@/application/home/current-home';
+import { DeviceNameFields, type DeviceNameForm } from '@/components/forms/device-name-fields';
 import { ScreenIntro } from '@/components/screen-intro';
 import { Button, Note } from '@/design-system';
 import type { DeviceModel } from '@/models';

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '@/application/use-announcement';
+import { useAnnouncement } from '@/application/interaction/use-announcement';
 import { ScreenIntro } from '@/components/screen-intro';
 import { Banner, Button } from '@/design-system';
 import type { DeviceIdentity } from '@/models';

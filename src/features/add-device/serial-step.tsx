@@ -3,10 +3,10 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { setSubmitError } from '@/application/forms';
+import { setSubmitError } from '@/application/interaction/forms';
 import { useServices } from '@/application/services';
 import { hasErrorCode } from '@/application/services/api-transport';
-import { FormError, FormTextField } from '@/components/form-fields';
+import { FormError, FormTextField } from '@/components/forms/form-fields';
 import { Banner, Button, FieldError, Text } from '@/design-system';
 import type { DeviceIdentity } from '@/models';
 

@@ -4,12 +4,12 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
-import { closeScreen } from '@/application/navigation';
+import { useCurrentHome } from '@/application/home/current-home';
+import { closeScreen } from '@/application/interaction/navigation';
+import { useFeedback } from '@/application/interaction/use-feedback';
+import { useScreenExit } from '@/application/interaction/use-screen-exit';
 import { applyDevice } from '@/application/realtime/cache-updates';
-import { useFeedback } from '@/application/use-feedback';
-import { useScreenExit } from '@/application/use-screen-exit';
-import { useDeviceNameForm } from '@/components/device-name-fields';
+import { useDeviceNameForm } from '@/components/forms/device-name-fields';
 import type { DeviceIdentity } from '@/models';
 
 import { parseIdentity } from './pairing-code';

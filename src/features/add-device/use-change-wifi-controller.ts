@@ -2,10 +2,10 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { closeScreen } from '@/application/navigation';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
-import { useScreenExit } from '@/application/use-screen-exit';
+import { useApi } from '@/application/api/use-api';
+import { closeScreen } from '@/application/interaction/navigation';
+import { useFeedback } from '@/application/interaction/use-feedback';
+import { useScreenExit } from '@/application/interaction/use-screen-exit';
 import type { Device } from '@/models';
 
 import type { Flow } from './step-screen';

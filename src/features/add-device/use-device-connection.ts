@@ -1,12 +1,12 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { useApi } from '@/application/api/use-api';
+import { useAbortController } from '@/application/lifecycle/use-abort-controller';
 import { queryKeys } from '@/application/queries/query-keys';
 import { useServices } from '@/application/services';
 import { hasErrorCode } from '@/application/services/api-transport';
 import type { ProvisionFailure, WifiCredentials } from '@/application/services/device-provisioner';
-import { useAbortController } from '@/application/use-abort-controller';
-import { useApi } from '@/application/use-api';
 import type { Device } from '@/models';
 import { useIsOffline } from '@/store/connectivity-store';
 

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
-import { useApi } from '@/application/use-api';
-import { useRemoveDevice } from '@/application/use-remove-device';
+import { useApi } from '@/application/api/use-api';
+import { useRemoveDevice } from '@/application/device/use-remove-device';
 import type { DeviceRequest } from '@/models';
 
 // The phone may still be on the hotspot. If every retry fails, the server expires the pairing.

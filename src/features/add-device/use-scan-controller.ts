@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/application/error-message';
+import { getErrorMessage } from '@/application/api/error-message';
 import { useServices } from '@/application/services';
 import { hasErrorCode } from '@/application/services/api-transport';
 import type { DeviceIdentity } from '@/models';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useCurrentHome } from '@/application/current-home';
-import { useApi } from '@/application/use-api';
+import { useApi } from '@/application/api/use-api';
+import { useCurrentHome } from '@/application/home/current-home';
 import type { DeviceIdentity } from '@/models';
 
 /** Resolves to the identity with a normalized serial, if the device can be paired. */

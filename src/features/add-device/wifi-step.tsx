@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/application/services';
-import { FormPasswordField, FormTextField, getNextKeyProps } from '@/components/form-fields';
+import { FormPasswordField, FormTextField, getNextKeyProps } from '@/components/forms/form-fields';
 import { Banner, Button, Note, Text } from '@/design-system';
 import type { DeviceIdentity } from '@/models';
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useNow } from '@/application/use-now';
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { useDeviceConfidence } from '@/components/air/use-device-confidence';
 import { Button, getPanelAccent, Icon, StatusPanel } from '@/design-system';
 import type { Device } from '@/models';

@@ -1,6 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import { findCoDetection } from '@/application/use-co-detection';
+import { findCoDetection } from '@/application/air/use-co-detection';
 import { hazardValues, type Reading } from '@/models';
 import { buildReading } from '@dev/in-memory-api/builders';
 

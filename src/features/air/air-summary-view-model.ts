@@ -8,11 +8,11 @@ import Leaf from 'lucide-react-native/icons/leaf';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wind from 'lucide-react-native/icons/wind';
 
-import type { OpenHazard } from '@/application/use-air-confidence';
-import { findCoDetection, type CoDetection } from '@/application/use-co-detection';
-import type { Freshness } from '@/application/use-freshness';
-import { bandTones } from '@/components/band-tones';
-import { eventAppearances } from '@/components/event-appearance';
+import type { OpenHazard } from '@/application/air/use-air-confidence';
+import { findCoDetection, type CoDetection } from '@/application/air/use-co-detection';
+import type { Freshness } from '@/application/connectivity/use-freshness';
+import { bandTones } from '@/components/air/band-tones';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { formatMeasure } from '@/content/format-measure';
 import { formatAge } from '@/content/format-time';
 import type { IconComponent, Tone } from '@/design-system';

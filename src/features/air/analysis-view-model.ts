@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { getConfirmedTone } from '@/components/band-tones';
+import { getConfirmedTone } from '@/components/air/band-tones';
 import { formatMeasure } from '@/content/format-measure';
 import { formatList } from '@/content/format-text';
 import type { Tone } from '@/design-system';

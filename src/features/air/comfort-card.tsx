@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
 import { Card, spacing, Text, tones, useStackedLayout } from '@/design-system';
 import type { ThermalComfort } from '@/models';
 

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from '@/application/lifecycle/use-now';
 import { useSubscriptionQuery } from '@/application/queries/account-queries';
 import { useAirAnalysisQuery, useReportsQuery } from '@/application/queries/air-queries';
-import { useNow } from '@/application/use-now';
 import { MeasureChart } from '@/components/air/measure-chart';
 import { useDeviceConfidence } from '@/components/air/use-device-confidence';
 import { useRefetchOnReading } from '@/components/air/use-refetch-on-reading';

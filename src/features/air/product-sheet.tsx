@@ -9,9 +9,9 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useCurrentHome } from '@/application/home/current-home';
 import { useServices } from '@/application/services';
-import { eventAppearances } from '@/components/event-appearance';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { Button, FieldError, List, ListRow, Note, Sheet, spacing, Text } from '@/design-system';
 

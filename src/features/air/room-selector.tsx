@@ -2,12 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useNow } from '@/application/use-now';
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { useDeviceConfidence } from '@/components/air/use-device-confidence';
+import { getRoomLabel } from '@/components/device/room-label';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
-import { getRoomLabel } from '@/components/room-label';
 import {
   Card,
   ChoiceRow,

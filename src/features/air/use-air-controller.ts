@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useCurrentHome } from '@/application/home/current-home';
 import { useSubscriptionQuery } from '@/application/queries/account-queries';
 import { airQueryKey } from '@/application/queries/air-queries';
 import { useDevicesQuery } from '@/application/queries/device-queries';

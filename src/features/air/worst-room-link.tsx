@@ -2,9 +2,9 @@ import { isAfter } from 'date-fns/isAfter';
 import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from '@/application/lifecycle/use-now';
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useNow } from '@/application/use-now';
-import { bandTones } from '@/components/band-tones';
+import { bandTones } from '@/components/air/band-tones';
 import { Card, IconDisc, ListRow } from '@/design-system';
 import type { Device } from '@/models';
 

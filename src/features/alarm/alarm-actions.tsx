@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useTranslation } from 'react-i18next';
 
-import { SilenceControl } from '@/components/silence-control';
+import { SilenceControl } from '@/components/silence/silence-control';
 import { Button, colors, Note } from '@/design-system';
 import { useIsOffline } from '@/store/connectivity-store';
 

@@ -8,7 +8,7 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 
-import { eventAppearances } from '@/components/event-appearance';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { colors, Note, type IconComponent } from '@/design-system';
 
 import { AlarmHeadline } from './alarm-headline';

@@ -5,7 +5,7 @@ import { max } from 'date-fns/max';
 import { t } from 'i18next';
 
 import type { Alarm } from '@/application/alarm/alarm';
-import { eventAppearances } from '@/components/event-appearance';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { formatMeasure } from '@/content/format-measure';
 import { joinDetails } from '@/content/format-text';
 import { formatTime, formatTimeOrDate } from '@/content/format-time';

@@ -8,7 +8,7 @@ import {
   type PushedAlarm,
   type PushedAlarms,
 } from '@/application/alarm/use-open-alarms';
-import { hasOpenHomeScreen } from '@/application/home-selection';
+import { hasOpenHomeScreen } from '@/application/home/home-selection';
 import { usePushListener } from '@/application/push/use-push-listener';
 import { applyAlarmPush } from '@/application/realtime/cache-updates';
 import type { PushData } from '@/models';

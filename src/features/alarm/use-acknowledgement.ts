@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import type { Alarm } from '@/application/alarm/alarm';
-import { useApi } from '@/application/use-api';
+import { useApi } from '@/application/api/use-api';
 import { isHazard } from '@/models/hazard';
 import { useIsSignedIn } from '@/store/session-store';
 

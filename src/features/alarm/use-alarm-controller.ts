@@ -2,11 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { closeScreen } from '@/application/navigation';
+import { useApi } from '@/application/api/use-api';
+import { closeScreen } from '@/application/interaction/navigation';
+import { useAnnouncement } from '@/application/interaction/use-announcement';
+import { useConfirmedAction } from '@/application/interaction/use-confirmed-action';
 import { applyEvent } from '@/application/realtime/cache-updates';
-import { useAnnouncement } from '@/application/use-announcement';
-import { useApi } from '@/application/use-api';
-import { useConfirmedAction } from '@/application/use-confirmed-action';
 
 import { getAlarmView } from './alarm-view-model';
 import { useAcknowledgement } from './use-acknowledgement';

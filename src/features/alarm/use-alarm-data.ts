@@ -3,14 +3,14 @@ import { use } from 'react';
 
 import { getNewerAlarm } from '@/application/alarm/alarm';
 import { PushedAlarmsContext, useOpenAlarms } from '@/application/alarm/use-open-alarms';
+import { useNow } from '@/application/lifecycle/use-now';
+import { useRetainedValue } from '@/application/lifecycle/use-retained-value';
 import { useRefreshPresence } from '@/application/presence/use-refresh-presence';
 import { useUserQuery } from '@/application/queries/account-queries';
 import { useAirScalesQuery } from '@/application/queries/air-queries';
 import { useEventQuery, useTimelineQuery } from '@/application/queries/event-queries';
 import { useHomesQuery, usePresenceQuery } from '@/application/queries/home-queries';
 import { hasErrorCode } from '@/application/services/api-transport';
-import { useNow } from '@/application/use-now';
-import { useRetainedValue } from '@/application/use-retained-value';
 import { useIsOffline } from '@/store/connectivity-store';
 import { usePreferencesStore } from '@/store/preferences-store';
 import { useIsSignedIn } from '@/store/session-store';

@@ -3,10 +3,10 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { convertEvents, getNewerAlarm, isActive, type Alarm } from '@/application/alarm/alarm';
+import { useIsInForeground } from '@/application/lifecycle/use-is-in-foreground';
 import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
 import { queryKeys } from '@/application/queries/query-keys';
 import { hasErrorCode } from '@/application/services/api-transport';
-import { useIsInForeground } from '@/application/use-is-in-foreground';
 import type { DeviceEvent } from '@/models';
 import { isMoreUrgent } from '@/models/alarm-type';
 import { useIsSignedIn } from '@/store/session-store';

@@ -2,8 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { Alarm } from '@/application/alarm/alarm';
+import { useIsInForeground } from '@/application/lifecycle/use-is-in-foreground';
 import { useServices } from '@/application/services';
-import { useIsInForeground } from '@/application/use-is-in-foreground';
 import { isHazard } from '@/models/hazard';
 
 /** Keeps the screen on while `alarm` is an open hazard, and sounds the phone if `shouldSound`. */

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
 
-import { FormEmailField, FormSubmit } from '@/components/form-fields';
+import { FormEmailField, FormSubmit } from '@/components/forms/form-fields';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
 import { IconHalo, LinkButton } from '@/design-system';

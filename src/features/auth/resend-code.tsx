@@ -4,9 +4,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
-import { useNow } from '@/application/use-now';
+import { useApi } from '@/application/api/use-api';
+import { useFeedback } from '@/application/interaction/use-feedback';
+import { useNow } from '@/application/lifecycle/use-now';
 import { Button, Note } from '@/design-system';
 
 // The server sends at most one code per address in this time.

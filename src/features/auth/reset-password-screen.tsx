@@ -8,8 +8,8 @@ import {
   FormNewPasswordField,
   FormSubmit,
   getNextKeyProps,
-} from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
+} from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
 import { IconHalo, Note } from '@/design-system';

@@ -7,7 +7,7 @@ import {
   FormPasswordField,
   FormSubmit,
   getNextKeyProps,
-} from '@/components/form-fields';
+} from '@/components/forms/form-fields';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
 import { Banner, LinkButton } from '@/design-system';

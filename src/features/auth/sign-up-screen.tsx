@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { DiscardGuard } from '@/components/discard-guard';
+import { DiscardGuard } from '@/components/forms/discard-guard';
 import {
   FormEmailField,
   FormNewPasswordField,
   FormSubmit,
   FormTextField,
   getNextKeyProps,
-} from '@/components/form-fields';
+} from '@/components/forms/form-fields';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
 import { LinkButton } from '@/design-system';

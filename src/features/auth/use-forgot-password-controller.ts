@@ -3,8 +3,8 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { emailSchema, useFormSubmit } from '@/application/forms';
-import { useApi } from '@/application/use-api';
+import { useApi } from '@/application/api/use-api';
+import { emailSchema, useFormSubmit } from '@/application/interaction/forms';
 
 const forgotPasswordSchema = z.object({ email: emailSchema });
 

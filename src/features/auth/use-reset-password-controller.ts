@@ -4,9 +4,9 @@ import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { codeSchema, newPasswordSchema, useFormSubmit } from '@/application/forms';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
+import { useApi } from '@/application/api/use-api';
+import { codeSchema, newPasswordSchema, useFormSubmit } from '@/application/interaction/forms';
+import { useFeedback } from '@/application/interaction/use-feedback';
 
 import { useStartSession } from './use-start-session';
 

@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { currentPasswordSchema, emailSchema, useFormSubmit } from '@/application/forms';
-import { useApi } from '@/application/use-api';
+import { useApi } from '@/application/api/use-api';
+import { currentPasswordSchema, emailSchema, useFormSubmit } from '@/application/interaction/forms';
 import { useSessionStore } from '@/store/session-store';
 
 import { useStartSession } from './use-start-session';

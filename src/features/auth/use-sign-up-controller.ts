@@ -3,8 +3,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 
-import { emailSchema, nameSchema, newPasswordSchema, useFormSubmit } from '@/application/forms';
-import { useApi } from '@/application/use-api';
+import { useApi } from '@/application/api/use-api';
+import {
+  emailSchema,
+  nameSchema,
+  newPasswordSchema,
+  useFormSubmit,
+} from '@/application/interaction/forms';
 
 import { useStartSession } from './use-start-session';
 

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/application/services';
-import { startSession } from '@/application/session';
+import { startSession } from '@/application/session/session';
 import type { Session } from '@/models';
 
 export function useStartSession(): (session: Session) => Promise<void> {

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AuthButtons } from '@/components/auth-buttons';
-import { eventAppearances } from '@/components/event-appearance';
+import { AuthButtons } from '@/components/account/auth-buttons';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { GradientBackground, IconDisc, ScreenBody, spacing, Text } from '@/design-system';
 
 import { BrandHalo } from './brand-halo';

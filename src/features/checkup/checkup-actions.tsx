@@ -1,8 +1,8 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 
-import { closeScreen } from '@/application/navigation';
-import { TestBlockerNote } from '@/components/test-blocker-note';
+import { closeScreen } from '@/application/interaction/navigation';
+import { TestBlockerNote } from '@/components/device/test-blocker-note';
 import { Button } from '@/design-system';
 
 import type { CheckupController } from './use-checkup-controller';

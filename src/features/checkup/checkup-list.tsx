@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useCountdown } from '@/application/use-countdown';
-import { COMMAND_TIMEOUT_MS } from '@/application/use-device-commands';
-import { useKeepAwake } from '@/application/use-keep-awake';
+import { COMMAND_TIMEOUT_MS } from '@/application/device/use-device-commands';
+import { useKeepAwake } from '@/application/interaction/use-keep-awake';
+import { useCountdown } from '@/application/lifecycle/use-countdown';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { Badge, List, ListRow, sizes } from '@/design-system';
 

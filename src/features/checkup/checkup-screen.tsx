@@ -2,11 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
-import { getErrorMessage } from '@/application/error-message';
-import { closeScreen } from '@/application/navigation';
+import { getErrorMessage } from '@/application/api/error-message';
+import { useCurrentHome } from '@/application/home/current-home';
+import { closeScreen } from '@/application/interaction/navigation';
+import { useAnnouncement } from '@/application/interaction/use-announcement';
 import { useDevicesQuery } from '@/application/queries/device-queries';
-import { useAnnouncement } from '@/application/use-announcement';
 import { QueryContent } from '@/components/query-content';
 import { RingHeader } from '@/components/ring-header';
 import { Screen } from '@/components/screen';

@@ -8,7 +8,7 @@ import Siren from 'lucide-react-native/icons/siren';
 
 import type { TestBlocker } from '@/application/self-test/test-blocker';
 import type { TestOutcome } from '@/application/self-test/test-outcome';
-import { getRoomLabel } from '@/components/room-label';
+import { getRoomLabel } from '@/components/device/room-label';
 import type { IconComponent, Tone } from '@/design-system';
 import type { Device } from '@/models';
 import { hasProblem } from '@/models/device-problems';

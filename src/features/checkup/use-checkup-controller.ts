@@ -1,14 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useApi } from '@/application/api/use-api';
+import { useDeviceCommands } from '@/application/device/use-device-commands';
+import { useCurrentHome } from '@/application/home/current-home';
+import { useAbortController } from '@/application/lifecycle/use-abort-controller';
 import { queryKeys } from '@/application/queries/query-keys';
 import { getTestOutcome } from '@/application/self-test/test-outcome';
 import { useTestBlockers } from '@/application/self-test/use-test-blockers';
 import { useServices } from '@/application/services';
-import { useAbortController } from '@/application/use-abort-controller';
-import { useApi } from '@/application/use-api';
-import { useDeviceCommands } from '@/application/use-device-commands';
 import type { Device, DeviceEvent } from '@/models';
 
 import { getCheckupBlocker, listUnpassedDevices, type CheckupState } from './checkup-view-model';

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { eventAppearances } from '@/components/event-appearance';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { Avatar, Badge, Card, colors, Icon, sizes, spacing, Text, tones } from '@/design-system';
 import { hazardValues, type Contact } from '@/models';
 

@@ -7,8 +7,8 @@ import {
   FormSubmit,
   FormTextField,
   getNextKeyProps,
-} from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
+} from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 import { Note } from '@/design-system';
 import type { Contact } from '@/models';

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import { nameSchema, normalizeText, optionalEmailSchema } from '@/application/forms';
+import { nameSchema, normalizeText, optionalEmailSchema } from '@/application/interaction/forms';
 import { hazardValues, type ContactRequest } from '@/models';
 
 import { convertToE164 } from './phone-number';

@@ -5,7 +5,7 @@ import MessageSquareWarning from 'lucide-react-native/icons/message-square-warni
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useCurrentHome } from '@/application/home/current-home';
 import { useDeliveryChannelsQuery } from '@/application/queries/delivery-queries';
 import { useContactsQuery } from '@/application/queries/home-queries';
 import { QueryContent } from '@/components/query-content';

@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { useApi } from '@/application/use-api';
-import { useConfirmedAction } from '@/application/use-confirmed-action';
-import { useFeedback } from '@/application/use-feedback';
+import { useApi } from '@/application/api/use-api';
+import { useConfirmedAction } from '@/application/interaction/use-confirmed-action';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { IconButton } from '@/design-system';
 import type { Contact } from '@/models';

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
-import { closeScreen } from '@/application/navigation';
+import { useCurrentHome } from '@/application/home/current-home';
+import { closeScreen } from '@/application/interaction/navigation';
+import { useScreenExit } from '@/application/interaction/use-screen-exit';
 import { useContactsQuery } from '@/application/queries/home-queries';
-import { useScreenExit } from '@/application/use-screen-exit';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { ListSkeleton } from '@/design-system';

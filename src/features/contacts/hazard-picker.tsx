@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { eventAppearances } from '@/components/event-appearance';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { ChoiceRow, FieldError, IconDisc, List, Section } from '@/design-system';
 import { hazardValues, type Hazard } from '@/models';
 

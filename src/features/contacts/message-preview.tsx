@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useApi } from '@/application/api/use-api';
 import { queryKeys } from '@/application/queries/query-keys';
-import { useApi } from '@/application/use-api';
 import {
   Banner,
   colors,

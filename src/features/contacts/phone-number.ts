@@ -1,6 +1,6 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
-import { normalizeText } from '@/application/forms';
+import { normalizeText } from '@/application/interaction/forms';
 
 /**
  * The E.164 form of a typed number, or undefined if it cannot receive a text message. A number

@@ -3,13 +3,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useCurrentHome } from '@/application/current-home';
-import { useFormSubmit } from '@/application/forms';
+import { useApi } from '@/application/api/use-api';
+import { useCurrentHome } from '@/application/home/current-home';
+import { useFormSubmit } from '@/application/interaction/forms';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useDeliveryChannelsQuery } from '@/application/queries/delivery-queries';
 import { upsertById } from '@/application/realtime/cache-updates';
 import { useServices } from '@/application/services';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
 import { hazardValues, type Contact } from '@/models';
 
 import { updateCachedContacts } from './contact-cache';

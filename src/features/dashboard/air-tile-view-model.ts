@@ -1,7 +1,7 @@
 import { isAfter } from 'date-fns/isAfter';
 import { t } from 'i18next';
 
-import { bandTones } from '@/components/band-tones';
+import { bandTones } from '@/components/air/band-tones';
 import { formatMeasure } from '@/content/format-measure';
 import { joinDetails } from '@/content/format-text';
 import { formatAge } from '@/content/format-time';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useNow } from '@/application/use-now';
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { useDeviceConfidence } from '@/components/air/use-device-confidence';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { Card, IconDisc, ListRow, sizes } from '@/design-system';

@@ -6,8 +6,8 @@ import Plug from 'lucide-react-native/icons/plug';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '@/application/use-now';
-import { getDeviceStatus } from '@/components/device-status';
+import { useNow } from '@/application/lifecycle/use-now';
+import { getDeviceStatus } from '@/components/device/device-status';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { formatAge, formatTimeOrDate } from '@/content/format-time';
 import { Card, colors, Icon, spacing, StatusLabel, Text, tones } from '@/design-system';

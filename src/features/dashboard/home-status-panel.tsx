@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '@/application/use-now';
-import { getDeviceStatus } from '@/components/device-status';
+import { useNow } from '@/application/lifecycle/use-now';
+import { getDeviceStatus } from '@/components/device/device-status';
 import {
   Button,
   colors,

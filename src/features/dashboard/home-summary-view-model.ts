@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import type { Freshness } from '@/application/use-freshness';
+import type { Freshness } from '@/application/connectivity/use-freshness';
 import { formatAge, formatPreciseAge, formatTimeOrDate } from '@/content/format-time';
 import type { IconComponent, Tone } from '@/design-system';
 import type { HomeStatus } from '@/models';

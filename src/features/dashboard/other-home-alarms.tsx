@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenAlarms } from '@/application/alarm/use-open-alarms';
 import { useHomesQuery } from '@/application/queries/home-queries';
-import { eventAppearances } from '@/components/event-appearance';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { Banner } from '@/design-system';
 import { isHazard } from '@/models/hazard';
 

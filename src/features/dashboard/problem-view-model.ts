@@ -1,8 +1,8 @@
 import type { Href } from 'expo-router';
 import { t } from 'i18next';
 
-import { getProblemKey, listProblems, type HomeSnapshot } from '@/application/home-snapshot';
-import { getAlarmHref, problemAppearances } from '@/components/problem-appearance';
+import { getProblemKey, listProblems, type HomeSnapshot } from '@/application/home/home-snapshot';
+import { getAlarmHref, problemAppearances } from '@/components/events/problem-appearance';
 import { joinDetails } from '@/content/format-text';
 import type { IconComponent, Tone } from '@/design-system';
 import type { Problem, Role } from '@/models';

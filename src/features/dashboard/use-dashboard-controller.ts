@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useCurrentHome } from '@/application/current-home';
-import { useHomeSnapshot } from '@/application/home-snapshot';
+import { useCurrentHome } from '@/application/home/current-home';
+import { useHomeSnapshot } from '@/application/home/home-snapshot';
 import { useDevicesQuery } from '@/application/queries/device-queries';
 import { usePresenceQuery } from '@/application/queries/home-queries';
 import { queryKeys } from '@/application/queries/query-keys';

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useAirConfidence } from '@/application/air/use-air-confidence';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useAirSummaryQuery } from '@/application/queries/air-queries';
 import { useLatestReading } from '@/application/queries/device-queries';
-import { useAirConfidence } from '@/application/use-air-confidence';
-import { useNow } from '@/application/use-now';
+import { getConfirmedTone } from '@/components/air/band-tones';
 import { LevelScale } from '@/components/air/level-scale';
 import { useRefetchOnReading } from '@/components/air/use-refetch-on-reading';
-import { getConfirmedTone } from '@/components/band-tones';
 import { formatMeasureValue, getMeasureUnit } from '@/content/format-measure';
 import { colors, pressedStyle, spacing, Text, tones } from '@/design-system';
 import type { Device } from '@/models';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAirSummaryQuery } from '@/application/queries/air-queries';
-import { eventAppearances } from '@/components/event-appearance';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { formatMeasure } from '@/content/format-measure';
 import { Banner } from '@/design-system';
 import type { Device } from '@/models';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAirScalesQuery } from '@/application/queries/air-queries';
-import { coBandTones } from '@/components/band-tones';
+import { coBandTones } from '@/components/air/band-tones';
 import { Badge, List, ListRow, Section, Sheet, Text } from '@/design-system';
 import { coBandValues } from '@/models';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '@/application/use-now';
-import { useRefreshServerData } from '@/application/use-refresh-server-data';
+import { useRefreshServerData } from '@/application/connectivity/use-refresh-server-data';
+import { useNow } from '@/application/lifecycle/use-now';
 import { MeasureChart } from '@/components/air/measure-chart';
 import { MeasureTiles } from '@/components/air/measure-tiles';
-import { SilenceControl } from '@/components/silence-control';
+import { SilenceControl } from '@/components/silence/silence-control';
 import { Card, Section } from '@/design-system';
 
 import { AlarmPanel } from './alarm-panel';

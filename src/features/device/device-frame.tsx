@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { RoutedDevice } from '@/components/device-route';
+import type { RoutedDevice } from '@/components/device/device-route';
 import { Screen } from '@/components/screen';
 import { IconButton, spacing, Text, type ScreenBodyProps } from '@/design-system';
 import type { Device } from '@/models';

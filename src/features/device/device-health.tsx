@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '@/application/use-now';
+import { useNow } from '@/application/lifecycle/use-now';
 import { formatDate } from '@/content/format-time';
 import { Card, List, ListRow, ProgressBar, spacing, Text } from '@/design-system';
 import type { Device } from '@/models';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { Freshness } from '@/application/connectivity/use-freshness';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useLatestReading } from '@/application/queries/device-queries';
-import type { Freshness } from '@/application/use-freshness';
-import { useNow } from '@/application/use-now';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { spacing, StatusLabel, Text, tones, useStackedLayout } from '@/design-system';
 import type { Device } from '@/models';

@@ -1,4 +1,4 @@
-import { DeviceRoute } from '@/components/device-route';
+import { DeviceRoute } from '@/components/device/device-route';
 
 import { CameraDetail } from './camera/camera-detail';
 import { DetectorDetail } from './detector-detail';

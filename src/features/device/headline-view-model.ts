@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
-import type { Freshness } from '@/application/use-freshness';
-import { coBandTones } from '@/components/band-tones';
-import { getDeviceStatus } from '@/components/device-status';
+import type { Freshness } from '@/application/connectivity/use-freshness';
+import { coBandTones } from '@/components/air/band-tones';
+import { getDeviceStatus } from '@/components/device/device-status';
 import { joinDetails } from '@/content/format-text';
 import { formatAge, formatTimeOrDate } from '@/content/format-time';
 import type { Tone } from '@/design-system';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useCoDetection, type CoDetection } from '@/application/air/use-co-detection';
 import { useOpenAlarmsQuery } from '@/application/queries/event-queries';
-import { useCoDetection, type CoDetection } from '@/application/use-co-detection';
-import { coBandTones } from '@/components/band-tones';
-import { eventAppearances } from '@/components/event-appearance';
-import { getEventHeading } from '@/components/event-view-model';
+import { coBandTones } from '@/components/air/band-tones';
+import { eventAppearances } from '@/components/events/event-appearance';
+import { getEventHeading } from '@/components/events/event-view-model';
 import { formatMeasure } from '@/content/format-measure';
 import { joinDetails } from '@/content/format-text';
 import { Banner } from '@/design-system';

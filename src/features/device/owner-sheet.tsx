@@ -1,7 +1,7 @@
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage } from '@/application/error-message';
+import { getErrorMessage } from '@/application/api/error-message';
 import { Banner, Button, FieldError, Sheet, Text } from '@/design-system';
 import type { Device } from '@/models';
 

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAirConfidence } from '@/application/air/use-air-confidence';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useServices } from '@/application/services';
-import { useAirConfidence } from '@/application/use-air-confidence';
-import { useFeedback } from '@/application/use-feedback';
+import { getAlarmHref, problemAppearances } from '@/components/events/problem-appearance';
 import { NumberedSteps } from '@/components/numbered-steps';
-import { getAlarmHref, problemAppearances } from '@/components/problem-appearance';
 import { Banner, Button, colors, spacing } from '@/design-system';
 import type { Device, Problem } from '@/models';
 

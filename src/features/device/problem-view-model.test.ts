@@ -1,4 +1,4 @@
-import type { CoDetection } from '@/application/use-co-detection';
+import type { CoDetection } from '@/application/air/use-co-detection';
 import { buildDevice } from '@dev/in-memory-api/builders';
 
 import { getProblemView } from './problem-view-model';

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
-import type { OpenHazard } from '@/application/use-air-confidence';
-import type { CoDetection } from '@/application/use-co-detection';
+import type { OpenHazard } from '@/application/air/use-air-confidence';
+import type { CoDetection } from '@/application/air/use-co-detection';
 import { formatDate } from '@/content/format-time';
 import type { Tone } from '@/design-system';
 import type { Device, Hazard, Problem } from '@/models';

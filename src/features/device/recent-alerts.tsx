@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 
+import { useNow } from '@/application/lifecycle/use-now';
 import { useEventsQuery } from '@/application/queries/event-queries';
-import { useNow } from '@/application/use-now';
-import { EventRow } from '@/components/event-row';
+import { EventRow } from '@/components/events/event-row';
 import { InlineFailure } from '@/components/inline-failure';
 import { IconDisc, List, ListRow, ListSkeleton, Section } from '@/design-system';
 import type { Device, DeviceEvent } from '@/models';

@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { useFormSubmit } from '@/application/forms';
+import { useApi } from '@/application/api/use-api';
+import { useFormSubmit } from '@/application/interaction/forms';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { applyDevice } from '@/application/realtime/cache-updates';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
-import { DeviceNameFields, useDeviceNameForm } from '@/components/device-name-fields';
-import { DeviceRoute } from '@/components/device-route';
-import { FormSubmit } from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
+import { DeviceRoute } from '@/components/device/device-route';
+import { DeviceNameFields, useDeviceNameForm } from '@/components/forms/device-name-fields';
+import { FormSubmit } from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 import type { Device } from '@/models';
 

@@ -4,11 +4,11 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { COMMAND_TIMEOUT_MS } from '@/application/use-device-commands';
-import { useKeepAwake } from '@/application/use-keep-awake';
+import { COMMAND_TIMEOUT_MS } from '@/application/device/use-device-commands';
+import { useKeepAwake } from '@/application/interaction/use-keep-awake';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { CountdownBar } from '@/components/countdown-bar';
-import { TestBlockerNote } from '@/components/test-blocker-note';
+import { TestBlockerNote } from '@/components/device/test-blocker-note';
 import { Banner, Button, Note } from '@/design-system';
 import type { Device } from '@/models';
 

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { closeScreen } from '@/application/navigation';
-import { useFeedback } from '@/application/use-feedback';
-import { useRemoveDevice } from '@/application/use-remove-device';
-import { useScreenExit } from '@/application/use-screen-exit';
+import { useRemoveDevice } from '@/application/device/use-remove-device';
+import { closeScreen } from '@/application/interaction/navigation';
+import { useFeedback } from '@/application/interaction/use-feedback';
+import { useScreenExit } from '@/application/interaction/use-screen-exit';
 
 /** Removes a device and then closes its screen. */
 export function useDeviceRemoval() {

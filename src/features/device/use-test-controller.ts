@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { useDeviceCommands } from '@/application/device/use-device-commands';
+import { useAnnouncement } from '@/application/interaction/use-announcement';
 import { getTestOutcome } from '@/application/self-test/test-outcome';
 import { useTestBlockers } from '@/application/self-test/use-test-blockers';
 import { useServices } from '@/application/services';
-import { useAnnouncement } from '@/application/use-announcement';
-import { useDeviceCommands } from '@/application/use-device-commands';
 import type { Device } from '@/models';
 
 const PASSED_DISPLAY_DURATION_MS = 10_000;

@@ -2,12 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
+import { useFeedback } from '@/application/interaction/use-feedback';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useUserQuery } from '@/application/queries/account-queries';
 import { useDevicesQuery } from '@/application/queries/device-queries';
 import { useEventQuery, useTimelineQuery } from '@/application/queries/event-queries';
 import { useServices } from '@/application/services';
-import { useFeedback } from '@/application/use-feedback';
-import { useNow } from '@/application/use-now';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';

@@ -1,7 +1,11 @@
 import type { Href } from 'expo-router';
 import { t } from 'i18next';
 
-import { formatEventDuration, getEventHeading, hasDuration } from '@/components/event-view-model';
+import {
+  formatEventDuration,
+  getEventHeading,
+  hasDuration,
+} from '@/components/events/event-view-model';
 import { joinDetails } from '@/content/format-text';
 import { formatDate, formatDay, formatTime } from '@/content/format-time';
 import type { Tone } from '@/design-system';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { EventFilter } from '@/application/queries/event-queries';
-import { eventAppearances } from '@/components/event-appearance';
+import { eventAppearances } from '@/components/events/event-appearance';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { IconDisc, sizes, spacing } from '@/design-system';
 import { eventTypeValues, type Device } from '@/models';

@@ -2,8 +2,8 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
 
-import { useNow } from '@/application/use-now';
-import { EventRow } from '@/components/event-row';
+import { useNow } from '@/application/lifecycle/use-now';
+import { EventRow } from '@/components/events/event-row';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import {

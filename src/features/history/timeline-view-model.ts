@@ -11,8 +11,8 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 
-import { eventAppearances, type Appearance } from '@/components/event-appearance';
-import { getEventHeading } from '@/components/event-view-model';
+import { eventAppearances, type Appearance } from '@/components/events/event-appearance';
+import { getEventHeading } from '@/components/events/event-view-model';
 import { formatList, joinDetails } from '@/content/format-text';
 import { formatPreciseTime, formatShortDate, formatTime } from '@/content/format-time';
 import type { DeviceEvent, TimelineEntry } from '@/models';

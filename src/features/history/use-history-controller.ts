@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useEventExport } from '@/application/api/use-csv-export';
+import { useCurrentHome } from '@/application/home/current-home';
 import { useDevicesQuery } from '@/application/queries/device-queries';
 import { useEventsQuery, type EventFilter } from '@/application/queries/event-queries';
-import { useEventExport } from '@/application/use-csv-export';
 import { eventTypeValues } from '@/models';
 
 export function useHistoryController() {

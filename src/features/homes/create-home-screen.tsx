@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useResetToDashboard } from '@/application/home-selection';
-import { AccountButton } from '@/components/account-button';
-import { FormSubmit } from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
+import { useResetToDashboard } from '@/application/home/home-selection';
+import { AccountButton } from '@/components/account/account-button';
+import { FormSubmit } from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 import { LinkButton, spacing, Text } from '@/design-system';
 

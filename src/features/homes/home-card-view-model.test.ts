@@ -1,5 +1,5 @@
 import { convertEvents } from '@/application/alarm/alarm';
-import type { HomeSnapshot } from '@/application/home-snapshot';
+import type { HomeSnapshot } from '@/application/home/home-snapshot';
 import type { HomeStatus } from '@/models';
 import { buildAlarm, buildDevice, defaultHome } from '@dev/in-memory-api/builders';
 

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { listProblems, type HomeSnapshot } from '@/application/home-snapshot';
+import { listProblems, type HomeSnapshot } from '@/application/home/home-snapshot';
 import { joinDetails } from '@/content/format-text';
 import type { Tone } from '@/design-system';
 import { isHazard } from '@/models/hazard';

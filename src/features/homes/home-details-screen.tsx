@@ -5,11 +5,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useCurrentHome } from '@/application/home/current-home';
+import { LeaveHomeRow } from '@/components/account/leave-home-row';
 import { ConfirmDialog } from '@/components/confirm-dialog';
-import { FormSubmit } from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
-import { LeaveHomeRow } from '@/components/leave-home-row';
+import { FormSubmit } from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 import { List, ListRow, Note } from '@/design-system';
 import type { Home } from '@/models';

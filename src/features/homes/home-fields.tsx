@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/form-fields';
+import { FormTextField } from '@/components/forms/form-fields';
 
 import { LocationField, type LocationFieldProps } from './location-field';
 

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { createTextSchema, nameSchema } from '@/application/forms';
+import { createTextSchema, nameSchema } from '@/application/interaction/forms';
 
 const MAX_ADDRESS_LENGTH = 120;
 

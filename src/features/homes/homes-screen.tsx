@@ -4,10 +4,10 @@ import HousePlus from 'lucide-react-native/icons/house-plus';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
 
-import { useResetToDashboard } from '@/application/home-selection';
+import { useRefreshServerData } from '@/application/connectivity/use-refresh-server-data';
+import { useResetToDashboard } from '@/application/home/home-selection';
 import { useHomesQuery } from '@/application/queries/home-queries';
-import { useRefreshServerData } from '@/application/use-refresh-server-data';
-import { AccountButton } from '@/components/account-button';
+import { AccountButton } from '@/components/account/account-button';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { Button, EmptyState, IconHalo, List, ListRow, Section, Skeleton } from '@/design-system';

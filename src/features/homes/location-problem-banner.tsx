@@ -1,8 +1,8 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/application/interaction/use-announcement';
 import { useServices } from '@/application/services';
-import { useAnnouncement } from '@/application/use-announcement';
 import { Banner } from '@/design-system';
 
 import type { LocationProblem } from './locate-home';

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { useFormSubmit } from '@/application/forms';
-import { cacheHome } from '@/application/home-selection';
+import { useApi } from '@/application/api/use-api';
+import { cacheHome } from '@/application/home/home-selection';
+import { useFormSubmit } from '@/application/interaction/forms';
 import { useHomesQuery } from '@/application/queries/home-queries';
 import { useServices } from '@/application/services';
-import { useApi } from '@/application/use-api';
 import { selectHome } from '@/store/preferences-store';
 
 import { useHomeForm } from './home-form';

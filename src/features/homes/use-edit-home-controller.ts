@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 
-import { useFormSubmit } from '@/application/forms';
-import { cacheHome, evictHome } from '@/application/home-selection';
-import { useApi } from '@/application/use-api';
-import { useConfirmedAction } from '@/application/use-confirmed-action';
-import { useFeedback } from '@/application/use-feedback';
+import { useApi } from '@/application/api/use-api';
+import { cacheHome, evictHome } from '@/application/home/home-selection';
+import { useFormSubmit } from '@/application/interaction/forms';
+import { useConfirmedAction } from '@/application/interaction/use-confirmed-action';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import type { Home } from '@/models';
 
 import { useHomeForm } from './home-form';

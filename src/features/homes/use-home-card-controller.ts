@@ -1,5 +1,5 @@
-import { useHomeSnapshot } from '@/application/home-snapshot';
-import { getDeviceStatus } from '@/components/device-status';
+import { useHomeSnapshot } from '@/application/home/home-snapshot';
+import { getDeviceStatus } from '@/components/device/device-status';
 
 import { getHomeCardStatus } from './home-card-view-model';
 

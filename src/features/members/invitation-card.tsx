@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useNow } from '@/application/use-now';
+import { useNow } from '@/application/lifecycle/use-now';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { Button, Card, Grid, IconDisc, ListRow, spacing } from '@/design-system';
 import type { Membership } from '@/models';

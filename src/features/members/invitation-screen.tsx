@@ -1,10 +1,10 @@
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
 
-import { useResetToDashboard } from '@/application/home-selection';
-import { AuthButtons } from '@/components/auth-buttons';
-import { FormCodeField, FormSubmit } from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
+import { useResetToDashboard } from '@/application/home/home-selection';
+import { AuthButtons } from '@/components/account/auth-buttons';
+import { FormCodeField, FormSubmit } from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
 import { EmptyState, IconHalo } from '@/design-system';

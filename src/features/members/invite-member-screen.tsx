@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
-import { FormEmailField, FormSubmit } from '@/components/form-fields';
-import { FormNavigation } from '@/components/form-navigation';
+import { useCurrentHome } from '@/application/home/current-home';
+import { FormEmailField, FormSubmit } from '@/components/forms/form-fields';
+import { FormNavigation } from '@/components/forms/form-navigation';
 import { Screen } from '@/components/screen';
 import { ScreenIntro } from '@/components/screen-intro';
 

@@ -3,10 +3,10 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useCurrentHome } from '@/application/home/current-home';
 import { useUserQuery } from '@/application/queries/account-queries';
 import { useMembersQuery } from '@/application/queries/home-queries';
-import { LeaveHomeRow } from '@/components/leave-home-row';
+import { LeaveHomeRow } from '@/components/account/leave-home-row';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { Button, EmptyState, IconHalo, List, ListSkeleton, Section, Text } from '@/design-system';

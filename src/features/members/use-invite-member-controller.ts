@@ -4,9 +4,9 @@ import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { emailSchema, useFormSubmit } from '@/application/forms';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
+import { useApi } from '@/application/api/use-api';
+import { emailSchema, useFormSubmit } from '@/application/interaction/forms';
+import { useFeedback } from '@/application/interaction/use-feedback';
 
 import { cacheMembership } from './use-membership-actions';
 

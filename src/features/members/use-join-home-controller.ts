@@ -5,11 +5,11 @@ import { t } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { codeSchema, useFormSubmit } from '@/application/forms';
-import { cacheHome } from '@/application/home-selection';
+import { useApi } from '@/application/api/use-api';
+import { cacheHome } from '@/application/home/home-selection';
+import { codeSchema, useFormSubmit } from '@/application/interaction/forms';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useUserQuery } from '@/application/queries/account-queries';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
 import { selectHome } from '@/store/preferences-store';
 
 const joinSchema = z.object({ code: codeSchema });

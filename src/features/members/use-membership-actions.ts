@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { t } from 'i18next';
 
+import { useApi } from '@/application/api/use-api';
+import { useConfirmedAction } from '@/application/interaction/use-confirmed-action';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { queryKeys } from '@/application/queries/query-keys';
 import { updateCachedData, upsertById } from '@/application/realtime/cache-updates';
-import { useApi } from '@/application/use-api';
-import { useConfirmedAction } from '@/application/use-confirmed-action';
-import { useFeedback } from '@/application/use-feedback';
 import type { Membership } from '@/models';
 
 export function cacheMembership(queryClient: QueryClient, membership: Membership): void {

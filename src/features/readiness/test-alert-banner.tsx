@@ -4,8 +4,8 @@ import Mail from 'lucide-react-native/icons/mail';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
-import { useAnnouncement } from '@/application/use-announcement';
-import type { Appearance } from '@/components/event-appearance';
+import { useAnnouncement } from '@/application/interaction/use-announcement';
+import type { Appearance } from '@/components/events/event-appearance';
 import { Banner } from '@/design-system';
 
 import type { TestAlertState } from './use-test-alert';

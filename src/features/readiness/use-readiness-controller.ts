@@ -1,11 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useCurrentHome } from '@/application/home/current-home';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { pushRegistrationKey } from '@/application/push/use-push-registration';
 import { useReadiness } from '@/application/readiness/use-readiness';
 import { useServices } from '@/application/services';
-import { useFeedback } from '@/application/use-feedback';
 
 import { getNextStep, type Fix } from './readiness-view-model';
 

@@ -1,9 +1,9 @@
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useApi } from '@/application/api/use-api';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { usePushListener } from '@/application/push/use-push-listener';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
 import type { TestAlert } from '@/models';
 
 const POLL_INTERVAL_MS = 1_000;

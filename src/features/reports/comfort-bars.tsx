@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { bandTones } from '@/components/band-tones';
+import { bandTones } from '@/components/air/band-tones';
 import { colors, radii, sizes, spacing, Text, tones } from '@/design-system';
 import type { ReportDay } from '@/models';
 

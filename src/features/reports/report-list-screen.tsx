@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useCurrentHome } from '@/application/home/current-home';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useReportsQuery } from '@/application/queries/air-queries';
-import { useNow } from '@/application/use-now';
-import { bandTones } from '@/components/band-tones';
+import { bandTones } from '@/components/air/band-tones';
 import { PagedList } from '@/components/paged-list';
 import { Screen } from '@/components/screen';
 import { formatWeek } from '@/content/format-period';

@@ -3,12 +3,12 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
+import { useCurrentHome } from '@/application/home/current-home';
+import { useFeedback } from '@/application/interaction/use-feedback';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useReportQuery } from '@/application/queries/air-queries';
 import { useServices } from '@/application/services';
-import { useFeedback } from '@/application/use-feedback';
-import { useNow } from '@/application/use-now';
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { Banner, IconButton, Section, Skeleton, StatusPanel } from '@/design-system';

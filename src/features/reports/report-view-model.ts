@@ -2,7 +2,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { setHours } from 'date-fns/setHours';
 import { t } from 'i18next';
 
-import { bandTones } from '@/components/band-tones';
+import { bandTones } from '@/components/air/band-tones';
 import {
   appendUnit,
   convertMeasure,

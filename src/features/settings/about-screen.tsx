@@ -14,8 +14,8 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useServices } from '@/application/services';
-import { useFeedback } from '@/application/use-feedback';
 import { BrandMark } from '@/components/illustrations/brand-mark';
 import { Screen } from '@/components/screen';
 import { Banner, List, ListRow, Section, spacing, Text, type IconComponent } from '@/design-system';

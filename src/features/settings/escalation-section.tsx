@@ -2,10 +2,10 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Siren from 'lucide-react-native/icons/siren';
 import { useTranslation } from 'react-i18next';
 
-import { useCurrentHome } from '@/application/current-home';
-import { cacheHome } from '@/application/home-selection';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
+import { useApi } from '@/application/api/use-api';
+import { useCurrentHome } from '@/application/home/current-home';
+import { cacheHome } from '@/application/home/home-selection';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { List, ListRow, Section, SwitchRow, Text, tones } from '@/design-system';
 import type { Home } from '@/models';
 import { useIsOffline } from '@/store/connectivity-store';

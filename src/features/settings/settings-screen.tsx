@@ -9,9 +9,9 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useTranslation } from 'react-i18next';
 
-import { ProfileCard } from '@/components/profile-card';
+import { ProfileCard } from '@/components/account/profile-card';
+import { SignOutRow } from '@/components/account/sign-out-row';
 import { Screen } from '@/components/screen';
-import { SignOutRow } from '@/components/sign-out-row';
 import { Badge, List, ListRow, Section } from '@/design-system';
 
 import { useSettingsController } from './use-settings-controller';

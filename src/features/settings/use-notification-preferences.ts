@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useApi } from '@/application/api/use-api';
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { persistedQueryOptions } from '@/application/queries/query-cache';
 import { updateCachedData } from '@/application/realtime/cache-updates';
-import { useApi } from '@/application/use-api';
-import { useFeedback } from '@/application/use-feedback';
 import type { NotificationPreferences } from '@/models';
 
 const queryKey = ['notificationPreferences'];

@@ -1,10 +1,10 @@
-import { useCurrentHome } from '@/application/current-home';
+import { useTemperatureUnit } from '@/application/air/use-temperature-unit';
+import { useCurrentHome } from '@/application/home/current-home';
+import { useNow } from '@/application/lifecycle/use-now';
 import { useSubscriptionQuery, useUserQuery } from '@/application/queries/account-queries';
 import { useContactsQuery, useMembersQuery } from '@/application/queries/home-queries';
 import { useReadinessIssueCount } from '@/application/readiness/use-readiness';
 import { useServices } from '@/application/services';
-import { useNow } from '@/application/use-now';
-import { useTemperatureUnit } from '@/application/use-temperature-unit';
 
 import { summarizeContacts, summarizeMembers, summarizeSubscription } from './settings-view-model';
 

@@ -1,9 +1,9 @@
 import { Redirect, Stack } from 'expo-router';
 import { useEffect } from 'react';
 
-import { CurrentHomeContext } from '@/application/current-home';
+import { CurrentHomeContext } from '@/application/home/current-home';
 import { useHomesQuery } from '@/application/queries/home-queries';
-import { AccountButton } from '@/components/account-button';
+import { AccountButton } from '@/components/account/account-button';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
 import { DashboardSkeleton } from '@/features/dashboard/dashboard-skeleton';

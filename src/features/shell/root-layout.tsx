@@ -3,14 +3,14 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
+import { useConnectivityTracking } from '@/application/connectivity/use-connectivity-tracking';
+import { useIsInForeground } from '@/application/lifecycle/use-is-in-foreground';
 import { useRefreshPresence } from '@/application/presence/use-refresh-presence';
 import { usePushRegistration } from '@/application/push/use-push-registration';
 import { useLiveUpdates } from '@/application/realtime/use-live-updates';
 import { useServices } from '@/application/services';
-import { restoreSession } from '@/application/session';
-import { useConnectivityTracking } from '@/application/use-connectivity-tracking';
-import { useIsInForeground } from '@/application/use-is-in-foreground';
-import { useSessionRenewal } from '@/application/use-session-renewal';
+import { restoreSession } from '@/application/session/session';
+import { useSessionRenewal } from '@/application/session/use-session-renewal';
 import { colors, ToastHost } from '@/design-system';
 import { AlertRouter } from '@/features/alarm/alert-router';
 import { usePurchaseSync } from '@/features/subscription/use-purchase-sync';

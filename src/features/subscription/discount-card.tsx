@@ -3,8 +3,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useServices } from '@/application/services';
-import { useFeedback } from '@/application/use-feedback';
 import { Button, Card, colors, radii, spacing, Text } from '@/design-system';
 
 export function DiscountCard({ code, percent }: { code: string; percent: number }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useServices } from '@/application/services';
-import { useFeedback } from '@/application/use-feedback';
 import { LinkButton, spacing } from '@/design-system';
 
 /** The links that app stores require beside a subscription. Each needs its URL in the build. */

@@ -1,8 +1,8 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useApi } from '@/application/api/use-api';
 import { queryKeys } from '@/application/queries/query-keys';
 import { useServices } from '@/application/services';
-import { useApi } from '@/application/use-api';
 import type { Subscription } from '@/models';
 
 export const storeStatusQueryKey = ['storeStatus'];

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { closeScreen } from '@/application/navigation';
+import { closeScreen } from '@/application/interaction/navigation';
 import { useSubscriptionQuery } from '@/application/queries/account-queries';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';

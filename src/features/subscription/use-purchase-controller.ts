@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useFeedback } from '@/application/interaction/use-feedback';
 import { useServices } from '@/application/services';
 import { BillingError, type Purchase } from '@/application/services/billing';
-import { useFeedback } from '@/application/use-feedback';
 
 import { storeStatusQueryKey, useSubmitReceipt } from './store-queries';
 

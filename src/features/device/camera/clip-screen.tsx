@@ -6,9 +6,9 @@ import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useApi } from '@/application/api/use-api';
 import { useEventQuery } from '@/application/queries/event-queries';
 import { useServices } from '@/application/services';
-import { useApi } from '@/application/use-api';
 import { DeviceIllustration } from '@/components/illustrations/device-illustration';
 import { QueryContent } from '@/components/query-content';
 import { Screen } from '@/components/screen';
