@@ -14,16 +14,21 @@ WHERE memberships.user_id = @user_id::uuid
 ORDER BY events.silenced_until IS NOT NULL, array_position(ARRAY['smoke', 'co', 'leak', 'freeze'], events.type), events.id;
 
 -- name: ListEvents :many
+-- The subquery selects the page first, so that only its rows are joined.
 SELECT sqlc.embed(events), sqlc.embed(event_sources), (
     SELECT count(contact_id) FROM deliveries WHERE deliveries.event_id = events.id AND status = 'sent'
 )::integer AS notified_contact_count
 FROM events JOIN event_sources USING (device_id)
-WHERE events.home_id = @home_id
-    AND (events.started_at, events.id) < (@before_started_at::timestamptz, @before_id::uuid)
-    AND events.device_id = coalesce(sqlc.narg(device_id), events.device_id)
-    AND events.type = coalesce(sqlc.narg(type)::text, events.type)
-ORDER BY events.started_at DESC, events.id DESC
-LIMIT @max_count::integer;
+WHERE events.id = ANY (ARRAY(
+    SELECT page.id FROM events AS page
+    WHERE page.home_id = @home_id
+        AND (page.started_at, page.id) < (@before_started_at::timestamptz, @before_id::uuid)
+        AND (sqlc.narg(device_id)::uuid IS NULL OR page.device_id = sqlc.narg(device_id))
+        AND (sqlc.narg(type)::text IS NULL OR page.type = sqlc.narg(type))
+    ORDER BY page.started_at DESC, page.id DESC
+    LIMIT @max_count::integer
+))
+ORDER BY events.started_at DESC, events.id DESC;
 
 -- name: ListTimelineEntries :many
 SELECT timeline_entries.*, users.display_name FROM timeline_entries
