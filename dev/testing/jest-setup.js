@@ -18,3 +18,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 // Screen tests run on fake timers, so this is simulated time.
 configure({ asyncUtilTimeout: 3_000 });
+
+// react-native-toast-notifications renders React Native's deprecated SafeAreaView. Its warning
+// would be printed once per test file and hide any other.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (String(message).startsWith('SafeAreaView has been deprecated')) return;
+  printWarning(message, ...details);
+};
