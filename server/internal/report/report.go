@@ -19,7 +19,7 @@ import (
 	"larum.app/server/internal/subscription"
 )
 
-const reportPageSize = 26
+const reportPageSize = 10
 
 // Service implements the report operations and the job that generates reports.
 type Service struct {

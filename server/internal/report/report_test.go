@@ -59,14 +59,14 @@ func TestDateThatStartsNoReportIsNotFound(t *testing.T) {
 
 func TestCursorContinuesAfterFullPage(t *testing.T) {
 	f := newFixture(t)
-	f.insertHours(t, lastMonday.AddDate(0, 0, -26*7), 27*hoursPerWeek, comfortableAir)
+	f.insertHours(t, lastMonday.AddDate(0, 0, -10*7), 11*hoursPerWeek, comfortableAir)
 	f.RunJob(t, "weekly-reports")
 
 	firstPage := apptest.Decode[api.WeeklyReportList](t, f.Owner.Get(t, f.path))
-	require.Len(t, firstPage.Items, 26)
+	require.Len(t, firstPage.Items, 10)
 	secondPage := apptest.Decode[api.WeeklyReportList](t, f.Owner.Get(t, f.path+"?cursor="+*firstPage.NextCursor))
 
-	assert.Equal(t, []string{"2025-07-07"}, listWeekStarts(secondPage.Items))
+	assert.Equal(t, []string{"2025-10-27"}, listWeekStarts(secondPage.Items))
 	assert.Nil(t, secondPage.NextCursor)
 }
 
